@@ -44,7 +44,7 @@ module.exports = {
     ),
     restrictImports(['src/data/**'], ['**/infrastructure/**', '**/presentation/**']),
     restrictImports(['src/infrastructure/**'], ['**/presentation/**']),
-    restrictImports(['src/presentation/**', 'App.tsx', 'index.js'], FIREBASE),
+    restrictImports(['src/presentation/**', 'App.tsx', 'ReleaseRoot.tsx', 'index.js'], FIREBASE),
     restrictImports(
       ['functions/src/**'],
       ['**/src/data/**', '**/src/infrastructure/**', '**/src/presentation/**'],

@@ -1,45 +1,36 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useEffect, useState, type ComponentType } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { DatePickerProps } from './src/domain/interfaces/Device';
+import type { Dependencies } from './src/infrastructure/dependencies';
+import { ErrorBoundary } from './src/presentation/components/ErrorBoundary';
+import { ToastHost } from './src/presentation/components/ToastHost';
+import { useIsDarkTheme } from './src/presentation/hooks/useTheme';
+import { RootNavigator } from './src/presentation/navigation/RootNavigator';
+import { DatePickerContext, RuntimeContext } from './src/presentation/providers/contexts';
+import { createAppRuntime } from './src/presentation/store/appRuntime';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+export interface AppProps {
+  dependencies: Dependencies;
+  DatePicker: ComponentType<DatePickerProps>;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+/** The entry point supplies the dependencies and the safe-area insets. */
+export function App({ dependencies, DatePicker }: AppProps) {
+  const [runtime] = useState(() => createAppRuntime(dependencies));
+  useEffect(() => runtime.startRuntime(), [runtime]);
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView>
+      <StatusBar barStyle={useIsDarkTheme() ? 'light-content' : 'dark-content'} />
+      <RuntimeContext value={runtime}>
+        <DatePickerContext value={DatePicker}>
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
+          <ToastHost />
+        </DatePickerContext>
+      </RuntimeContext>
+    </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

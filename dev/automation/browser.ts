@@ -1,0 +1,16 @@
+import { chromium, type Browser } from 'playwright-core';
+import { requireProgram } from '../../scripts/lib/prerequisites';
+
+export function findChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    requireProgram(['chromium', 'chromium-browser', 'google-chrome'], 'Chromium')
+  );
+}
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+}

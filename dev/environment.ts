@@ -1,0 +1,27 @@
+export const DEMO_PROJECT_ID = 'demo-towerhall';
+export const DEMO_COMPLEX_ID = 'harbor-view';
+
+const BASE_PORTS = {
+  metro: 8081,
+  auth: 9099,
+  firestore: 8080,
+  firestoreWebsocket: 9150,
+  functions: 5001,
+  inspector: 9229,
+  hub: 4400,
+  logging: 4502,
+  eventarc: 9298,
+  tasks: 9497,
+};
+
+export type Ports = typeof BASE_PORTS;
+
+/** Shifts every port, so that several checkouts can run on one machine. */
+export function getPortOffset(): number {
+  return Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
+}
+
+export function getPorts(): Ports {
+  const entries = Object.entries(BASE_PORTS).map(([name, port]) => [name, port + getPortOffset()]);
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,49 @@
+// The icon font loads through expo-font, which must be imported first.
+import 'expo-font';
+import { browserSessionPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { AppRegistry, useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { App } from '../App';
+import { createDependencies } from '../src/infrastructure/dependencies';
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { createBrowserDevice } from './browser/createBrowserDevice';
+import { createEmulatorClient } from './emulatorClient';
+import { DEMO_COMPLEX_ID } from './environment';
+import { TestLoginPicker } from './TestLoginPicker';
+import { TEST_PASSWORD } from './testLogins';
+
+const PHONE_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
+
+// ?email= signs in, ?complex= selects the complex, ?deny=camera,library,notifications refuses
+// permissions, and ?bare hides the test-login picker.
+const parameters = new URLSearchParams(location.search);
+const device = createBrowserDevice(parameters.get('deny')?.split(',') ?? []);
+// Each tab is a separate phone, so that two users can be side by side.
+const client = createEmulatorClient({ host: '127.0.0.1', persistence: browserSessionPersistence });
+const dependencies = createDependencies(
+  parameters.get('complex') ?? DEMO_COMPLEX_ID,
+  client,
+  device,
+);
+
+const email = parameters.get('email');
+if (email) {
+  signInWithEmailAndPassword(client.auth, email, TEST_PASSWORD);
+  parameters.delete('email');
+  history.replaceState(null, '', `?${parameters}`);
+}
+
+function PreviewRoot() {
+  const { width, height } = useWindowDimensions();
+  return (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={PHONE_INSETS}>
+        <App dependencies={dependencies} DatePicker={BrowserDatePicker} />
+        {!parameters.has('bare') && <TestLoginPicker auth={client.auth} />}
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}
+
+AppRegistry.registerComponent('Towerhall', () => PreviewRoot);
+AppRegistry.runApplication('Towerhall', { rootTag: document.getElementById('root') });

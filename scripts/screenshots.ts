@@ -1,0 +1,87 @@
+import { mkdirSync, rmSync } from 'node:fs';
+import type { Browser, Page } from 'playwright-core';
+import { findChromium, launchBrowser } from '../dev/automation/browser';
+import { openPreview, PHONE_VIEWPORT } from '../dev/automation/previewPhone';
+import { SCENES_BY_FEATURE } from '../dev/screenshots';
+import { writeContactSheets } from '../dev/screenshots/contactSheet';
+import type { Scene } from '../dev/screenshots/scene';
+import { addCleanup, runCommand, UsageError } from './lib/command';
+import { startDemoStack } from './lib/demoStack';
+import { selectTestPorts } from './lib/emulators';
+
+const TRANSITION_WAIT_MS = 350;
+const IMAGE_TIMEOUT_MS = 10_000;
+
+// The last variant is the state in which the scene continues.
+const VARIANTS = [
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
+  { name: 'small', colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+] as const;
+
+/** Gives skeletons and images time to resolve. A scene that shows a skeleton is captured as it is. */
+async function waitForContent(page: Page, isLoadingExpected: boolean): Promise<void> {
+  await page.waitForTimeout(TRANSITION_WAIT_MS);
+  if (!isLoadingExpected) {
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+  }
+  const areImagesComplete = () => [...document.images].every(image => image.complete);
+  await page.waitForFunction(areImagesComplete, null, { timeout: IMAGE_TIMEOUT_MS });
+}
+
+async function captureFeature(browser: Browser, feature: string, scenes: Scene[]): Promise<number> {
+  const outputDirectory = `build/screenshots/${feature}`;
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+  const names: string[] = [];
+  let failureCount = 0;
+
+  for (const { run: runScene, ...parameters } of scenes) {
+    const phone = await openPreview(browser, parameters);
+    const { page } = phone;
+    try {
+      await runScene(phone, async name => {
+        await waitForContent(page, name.includes('loading'));
+        for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
+          await page.emulateMedia({ colorScheme });
+          await page.setViewportSize(viewport);
+          await page.waitForTimeout(TRANSITION_WAIT_MS);
+          await page.screenshot({ path: `${outputDirectory}/${name}-${variantName}.png` });
+        }
+        names.push(name);
+      });
+    } catch (error) {
+      failureCount += 1;
+      const failurePath = `${outputDirectory}/failure-${failureCount}.png`;
+      await page.screenshot({ path: failurePath });
+      console.error(`A ${feature} scene failed. See ${failurePath}.`, error, phone.consoleErrors);
+    }
+    await page.context().close();
+  }
+
+  for (const { name: variantName, viewport } of VARIANTS) {
+    const imagePaths = names.map(name => `${outputDirectory}/${name}-${variantName}.png`);
+    await writeContactSheets(imagePaths, viewport, `${outputDirectory}/sheet-${variantName}`);
+  }
+  console.log(`${outputDirectory}: ${names.join(', ')}`);
+  return failureCount;
+}
+
+runCommand(async () => {
+  const requestedFeatures = process.argv.slice(2);
+  const features = requestedFeatures.length ? requestedFeatures : Object.keys(SCENES_BY_FEATURE);
+  if (!features.every(feature => feature in SCENES_BY_FEATURE)) {
+    throw new UsageError(`Features are: ${Object.keys(SCENES_BY_FEATURE).join(', ')}`);
+  }
+  findChromium();
+  selectTestPorts();
+  await startDemoStack();
+  const browser = await launchBrowser();
+  addCleanup(() => browser.close());
+
+  let failureCount = 0;
+  for (const feature of features) {
+    failureCount += await captureFeature(browser, feature, SCENES_BY_FEATURE[feature] ?? []);
+  }
+  return failureCount === 0 ? 0 : 1;
+});

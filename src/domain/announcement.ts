@@ -1,0 +1,82 @@
+import { array, boolean, object, type InferType } from 'yup';
+import type { Membership } from './membership';
+import { defineDocument, defineImageList, defineRequiredText, field, idSchema } from './schema';
+
+export const ANNOUNCEMENT_LIMITS = {
+  maxTitleLength: 120,
+  maxBodyLength: 5000,
+  maxImageCount: 4,
+  /** The most values that a Firestore `in` filter takes. */
+  maxTowerCount: 30,
+};
+
+/** The app loads this many of a member's most recent reads. */
+export const RECENT_READ_COUNT = 100;
+
+export const URGENCIES = ['normal', 'urgent'] as const;
+export type Urgency = (typeof URGENCIES)[number];
+
+export const announcementSchema = defineDocument({
+  authorId: field.text,
+  title: field.text,
+  body: field.text,
+  urgency: field.oneOf(URGENCIES),
+  /** Empty means every tower. */
+  towerIds: field.textList,
+  pinned: field.flag,
+  imageUrls: field.textList,
+  createdAt: field.time,
+});
+export type Announcement = InferType<typeof announcementSchema>;
+
+export const announcementReadSchema = defineDocument({
+  announcementId: field.text,
+  userId: field.text,
+  towerId: field.text,
+  readAt: field.time,
+});
+export type AnnouncementRead = InferType<typeof announcementReadSchema>;
+
+export const announcementInputSchema = object({
+  title: defineRequiredText('Enter a title.', ANNOUNCEMENT_LIMITS.maxTitleLength),
+  body: defineRequiredText('Write the announcement.', ANNOUNCEMENT_LIMITS.maxBodyLength),
+  urgency: field.oneOf(URGENCIES),
+  towerIds: array(idSchema)
+    .max(ANNOUNCEMENT_LIMITS.maxTowerCount, 'Choose fewer towers, or all of them.')
+    .default([]),
+  pinned: boolean().default(false),
+  photoUris: defineImageList(ANNOUNCEMENT_LIMITS.maxImageCount),
+});
+export type AnnouncementInput = InferType<typeof announcementInputSchema>;
+
+type Reader = Pick<Membership, 'userId' | 'towerId' | 'approvedAt'>;
+
+export function isInAudience(announcement: Announcement, towerId: string): boolean {
+  return announcement.towerIds.length === 0 || announcement.towerIds.includes(towerId);
+}
+
+/**
+ * `recentReads` is newest first. When it is truncated, an announcement that predates all of it
+ * counts as read, because its read may be among those that were not loaded.
+ */
+export function isUnread(
+  announcement: Announcement,
+  reader: Reader,
+  recentReads: AnnouncementRead[],
+): boolean {
+  const oldestKnownTime = recentReads[RECENT_READ_COUNT - 1]?.readAt ?? 0;
+  return (
+    announcement.authorId !== reader.userId &&
+    announcement.createdAt >= oldestKnownTime &&
+    !recentReads.some(read => read.announcementId === announcement.id)
+  );
+}
+
+/** Whether the announcement interrupts `reader` on every tab while it is unread. */
+export function isAlertFor(announcement: Announcement, reader: Reader): boolean {
+  return (
+    announcement.urgency === 'urgent' &&
+    isInAudience(announcement, reader.towerId) &&
+    announcement.createdAt >= (reader.approvedAt ?? 0)
+  );
+}

@@ -1,0 +1,14 @@
+import type { InferType } from 'yup';
+import { ROLES } from './membership';
+import { defineDocument, field } from './schema';
+
+export const FORMER_RESIDENT_NAME = 'Former resident';
+
+/** What neighbors may read about an approved member. Stored with `searchTokens`. */
+export const residentProfileSchema = defineDocument({
+  displayName: field.text,
+  towerId: field.text,
+  role: field.oneOf(ROLES),
+  phone: field.optionalText,
+});
+export type ResidentProfile = InferType<typeof residentProfileSchema>;

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../dependencies';
+
+export function createAccountDeletionService(_dependencies: Dependencies) {
+  return {};
+}

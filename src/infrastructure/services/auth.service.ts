@@ -1,0 +1,81 @@
+import {
+  createUserWithEmailAndPassword,
+  GoogleAuthProvider,
+  OAuthProvider,
+  onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  signOut,
+  type AuthCredential,
+} from 'firebase/auth';
+import { withTimeout } from '../../data/timeout';
+import type { Credentials } from '../../domain/account';
+import { getErrorCode } from '../../domain/errors';
+import type { SocialCredential, SocialProvider } from '../../domain/interfaces/Device';
+import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
+import type { Dependencies } from '../dependencies';
+
+export function toAuthCredential(
+  provider: SocialProvider,
+  { idToken, rawNonce }: SocialCredential,
+): AuthCredential {
+  return provider === 'google'
+    ? GoogleAuthProvider.credential(idToken)
+    : new OAuthProvider('apple.com').credential({ idToken, rawNonce });
+}
+
+export function createAuthService({ client: { auth }, device }: Dependencies) {
+  // Apple sends the name once, outside the ID token.
+  let socialDisplayName: string | undefined;
+
+  return {
+    socialProviders: device.socialSignIn.providers,
+
+    onUserChange(listener: (userId: string | null) => void): Unsubscribe {
+      return onAuthStateChanged(auth, user => listener(user?.uid ?? null));
+    },
+
+    getEmail(): string | null {
+      return auth.currentUser?.email ?? null;
+    },
+
+    getSuggestedName(): string {
+      return auth.currentUser?.displayName ?? socialDisplayName ?? '';
+    },
+
+    async signInWithPassword({ email, password }: Credentials): Promise<void> {
+      await withTimeout(signInWithEmailAndPassword(auth, email, password));
+    },
+
+    async signInWithProvider(provider: SocialProvider): Promise<void> {
+      const credential = await device.socialSignIn.requestCredential(provider);
+      if (credential) {
+        socialDisplayName = credential.displayName;
+        await withTimeout(signInWithCredential(auth, toAuthCredential(provider, credential)));
+      }
+    },
+
+    async signUp({ email, password }: Credentials): Promise<void> {
+      const { user } = await withTimeout(createUserWithEmailAndPassword(auth, email, password));
+      await withTimeout(sendEmailVerification(user));
+    },
+
+    /** Succeeds for an unknown address too, so that the form does not reveal who has an account. */
+    async sendPasswordReset(email: string): Promise<void> {
+      try {
+        await withTimeout(sendPasswordResetEmail(auth, email));
+      } catch (error) {
+        if (getErrorCode(error) !== 'auth/user-not-found') {
+          throw error;
+        }
+      }
+    },
+
+    signOut(): Promise<void> {
+      socialDisplayName = undefined;
+      return signOut(auth);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { MemberDependencies } from '../dependencies';
+
+export function createMaintenanceService(_dependencies: MemberDependencies) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MemberDependencies } from '../dependencies';
+
+export function createRosterService(_dependencies: MemberDependencies) {
+  return {};
+}

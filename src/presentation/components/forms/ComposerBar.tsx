@@ -1,0 +1,71 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useColors } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FieldError } from './Field';
+import { formatLengthCounter, Input, type InputProps } from './Input';
+
+interface ComposerBarProps extends InputProps {
+  lengthLimit: number;
+  onSend(): void;
+  isSending?: boolean;
+  error?: string | null;
+}
+
+/** The footer of a thread: a growing input and a send button. */
+export function ComposerBar({ lengthLimit, onSend, isSending, error, ...input }: ComposerBarProps) {
+  const colors = useColors();
+  const counter = formatLengthCounter(input.value, lengthLimit);
+  const isEmpty = input.value.trim() === '';
+  const boxColors = { backgroundColor: colors.background, borderColor: colors.divider };
+  return (
+    <Column gap="sm">
+      {error ? <FieldError message={error} /> : null}
+      {counter && (
+        <Text variant="caption" isSecondary>
+          {counter}
+        </Text>
+      )}
+      <Row gap="sm" align="flex-end">
+        <View style={[styles.box, boxColors]}>
+          <Input multiline placeholder={input.label} {...input} style={styles.input} />
+        </View>
+        <Touchable
+          label="Send"
+          aria-busy={!!isSending}
+          disabled={isEmpty || isSending}
+          onPress={() => onSend()}
+          style={[styles.send, { backgroundColor: colors.primary }, isEmpty && styles.disabled]}
+        >
+          {isSending ? (
+            <ActivityIndicator color={colors.onPrimary} />
+          ) : (
+            <Icon name="arrow-upward" color={colors.onPrimary} />
+          )}
+        </Touchable>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderRadius: TOUCH_TARGET / 2,
+  },
+  input: { minHeight: TOUCH_TARGET - 2, maxHeight: 120, paddingTop: 11, paddingBottom: 11 },
+  send: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  disabled: { opacity: 0.45 },
+});

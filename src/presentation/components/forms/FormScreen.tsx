@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { FormStatus } from '../../hooks/useForm';
+import { useSheet } from '../../providers/SheetProvider';
+import { Header } from '../frame/Header';
+import { Screen } from '../frame/Screen';
+import { ScrollContent } from '../frame/ScrollContent';
+import { IconButton } from '../IconButton';
+import { SubmitButton } from './SubmitButton';
+
+const DRAFT_SUBTITLES: Record<FormStatus['draftStatus'], string | undefined> = {
+  none: undefined,
+  restored: 'Draft restored',
+  saved: 'Draft saved',
+};
+
+interface FormScreenProps {
+  title: string;
+  form: FormStatus;
+  submitLabel: string;
+  isLoading?: boolean;
+  children: ReactNode;
+}
+
+export function FormScreen({ title, form, submitLabel, isLoading, children }: FormScreenProps) {
+  const navigation = useNavigation();
+  const { confirmAction } = useSheet();
+
+  function confirmDiscard(sheetTitle: string, discard: () => void): void {
+    confirmAction({
+      title: sheetTitle,
+      message: "What you entered here won't be kept.",
+      confirmLabel: 'Discard',
+      isDestructive: true,
+      worksOffline: true,
+      onConfirm: async () => discard(),
+    });
+  }
+
+  usePreventRemove(form.hasUnsavedChanges(), ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    // A successful submit leaves before the next render can lift the guard.
+    if (form.hasUnsavedChanges()) {
+      confirmDiscard('Discard your changes?', leaveScreen);
+    } else {
+      leaveScreen();
+    }
+  });
+
+  const discardButton = form.draftStatus !== 'none' && (
+    <IconButton
+      icon="delete-outline"
+      label="Discard draft"
+      onPress={() => confirmDiscard('Discard this draft?', form.resetForm)}
+    />
+  );
+  return (
+    <Screen
+      isSurface
+      header={
+        <Header
+          title={title}
+          subtitle={DRAFT_SUBTITLES[form.draftStatus]}
+          leading="close"
+          trailing={discardButton}
+        />
+      }
+      footer={<SubmitButton form={form} label={submitLabel} isLoading={isLoading} />}
+    >
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { NotificationTargetType } from '../../domain/notification';
+import { useMember } from './useAccount';
+
+interface Target {
+  targetType: string;
+  targetId: string;
+}
+
+/** Opens what a notification or a push points to. An unknown type opens Notifications. */
+export function useOpenTarget(): (target: Target) => void {
+  const { navigate } = useNavigation();
+  const { isManager } = useMember();
+
+  return useCallback(
+    ({ targetType, targetId }) => {
+      const openManagement = (section: 'applicants' | 'reports') =>
+        isManager ? navigate('Management', { section }) : navigate('Notifications');
+      const openers: Record<NotificationTargetType, () => void> = {
+        announcement: () => navigate('AnnouncementDetail', { announcementId: targetId }),
+        post: () => navigate('PostDetail', { postId: targetId }),
+        conversation: () => navigate('Conversation', { conversationId: targetId }),
+        request: () => navigate('RequestDetail', { requestId: targetId }),
+        knownIssue: () => navigate('KnownIssueDetail', { knownIssueId: targetId }),
+        applicants: () => openManagement('applicants'),
+        reports: () => openManagement('reports'),
+      };
+      if (targetType in openers) {
+        openers[targetType as NotificationTargetType]();
+      } else {
+        navigate('Notifications');
+      }
+    },
+    [navigate, isManager],
+  );
+}

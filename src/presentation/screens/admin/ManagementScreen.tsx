@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../domain/text';
+import { Header } from '../../components/frame/Header';
+import { Screen } from '../../components/frame/Screen';
+import { formatBadgeCount } from '../../components/IconButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { GUTTER, SPACING } from '../../constants/layout';
+import { useRouteParams } from '../../navigation/types';
+import { ReportQueue } from '../moderation/ReportQueue';
+import { ApplicantQueue } from './applicants/ApplicantQueue';
+import { PropertySettings } from './property/PropertySettings';
+import { useWaitingCounts } from './useWaitingCounts';
+
+function formatSegmentLabel(title: string, count: number): string {
+  return joinDetails(title, count > 0 && formatBadgeCount(count));
+}
+
+export function ManagementScreen() {
+  const [section, setSection] = useState(useRouteParams<'Management'>().section);
+  const { applicantCount, reportCount } = useWaitingCounts();
+  return (
+    <Screen header={<Header title="Management" />}>
+      <View style={styles.segments}>
+        <SegmentedControl
+          options={[
+            { value: 'applicants', label: formatSegmentLabel('Verify', applicantCount) },
+            { value: 'reports', label: formatSegmentLabel('Reports', reportCount) },
+            { value: 'property', label: 'Property' },
+          ]}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+      {section === 'applicants' && <ApplicantQueue />}
+      {section === 'reports' && <ReportQueue />}
+      {section === 'property' && <PropertySettings />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: GUTTER, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import type { Announcement } from '../../../domain/announcement';
+import { joinDetails } from '../../../domain/text';
+import { formatAge } from '../../../domain/time';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
+import { useColors } from '../../hooks/useTheme';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { useAudienceLabel } from './useAudienceLabel';
+
+/** The red top edge of an urgent announcement's card. */
+export function UrgentStrip({ announcement }: { announcement: Announcement }) {
+  const { fill, text } = useColors().urgent;
+  const audienceLabel = useAudienceLabel()(announcement.towerIds);
+  const time = useTimeContext();
+  return (
+    <Row gap="sm" style={[styles.strip, { backgroundColor: fill }]}>
+      <Icon name="warning" size={18} color={text} />
+      <Text variant="captionStrong" color={text} numberOfLines={1} style={styles.audience}>
+        {joinDetails('Urgent', audienceLabel)}
+      </Text>
+      <Text variant="caption" color={text}>
+        {formatAge(announcement.createdAt, time)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: SPACING.lg, paddingVertical: 9 },
+  audience: { flex: 1 },
+});

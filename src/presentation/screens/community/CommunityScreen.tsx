@@ -1,0 +1,5 @@
+import { TabScreen } from '../../navigation/TabScreen';
+
+export function CommunityScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

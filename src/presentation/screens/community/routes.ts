@@ -1,0 +1,7 @@
+import type { RouteDefinition } from '../../navigation/types';
+
+export type CommunityRoutes = {
+PostDetail: { postId: string };
+};
+
+export const communityRoutes: RouteDefinition[] = [];

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../navigation/TabScreen';
+
+export function LostFoundScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

@@ -1,0 +1,3 @@
+export function ReportQueue() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useReportedTargetCount(): number {
+  return 0;
+}

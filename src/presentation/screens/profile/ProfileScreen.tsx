@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
+import { joinDetails } from '../../../domain/text';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Header } from '../../components/frame/Header';
+import { Screen } from '../../components/frame/Screen';
+import { ScrollContent } from '../../components/frame/ScrollContent';
+import { ListRow, SwitchRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useMembership, useTowerName, useUser } from '../../hooks/useAccount';
+import { useSaveSetting } from '../../hooks/useRequest';
+import { MemberContext, useServices } from '../../providers/contexts';
+import { NotificationPreferences } from './NotificationPreferences';
+import { useConfirmSignOut } from './useConfirmSignOut';
+
+function IdentityCard() {
+  const { navigate } = useNavigation();
+  const { displayName, email } = useUser();
+  const { towerId, unit, role } = useMembership();
+  const towerName = useTowerName()(towerId);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={displayName} size={56} isOwn />
+        <Column isFlexible>
+          <Text variant="subheading">{displayName}</Text>
+          <Text variant="caption" isSecondary>
+            {role === 'manager' ? 'Management' : joinDetails(towerName, `Unit ${unit}`)}
+          </Text>
+          <Text variant="caption" isSecondary numberOfLines={1}>
+            {email}
+          </Text>
+        </Column>
+        <Button
+          label="Edit"
+          accessibilityLabel="Edit profile"
+          variant="text"
+          onPress={() => navigate('EditProfile')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function ProfileScreen() {
+  const { navigate } = useNavigation();
+  const { account } = useServices();
+  const { userId } = useMembership();
+  const { phone, showPhone } = useUser();
+  const isMember = use(MemberContext) !== null;
+  const saveSetting = useSaveSetting();
+  const confirmSignOut = useConfirmSignOut();
+
+  return (
+    <Screen header={<Header title="Profile" />}>
+      <ScrollContent>
+        <IdentityCard />
+        <Section title="Privacy">
+          <SwitchRow
+            icon="phone"
+            title="Show my phone to neighbors"
+            subtitle={phone ? 'Neighbors never see your unit.' : "You haven't added a number."}
+            value={showPhone}
+            onChange={isShown => saveSetting(() => account.setShowPhone(userId, isShown))}
+          />
+          {isMember && (
+            <ListRow
+              icon="block"
+              title="Blocked neighbors"
+              onPress={() => navigate('BlockedNeighbors')}
+            />
+          )}
+        </Section>
+        {isMember && <NotificationPreferences />}
+        <Section title="Account">
+          <ListRow icon="logout" tone="neutral" title="Sign out" onPress={confirmSignOut} />
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
