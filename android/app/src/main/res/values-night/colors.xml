@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0F172A</color>
+    <color name="primary">#7DB3FF</color>
+</resources>
