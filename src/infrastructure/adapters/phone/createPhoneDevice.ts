@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking, Platform } from 'react-native';
+import type { Device } from '../../../domain/interfaces/Device';
+import { createFileExchange } from './createFileExchange';
+import { createNetworkMonitor } from './createNetworkMonitor';
+import { createPhotoPicker } from './createPhotoPicker';
+import { createSocialSignIn, type SocialSignInSettings } from './createSocialSignIn';
+import { createSystemNotifier } from './createSystemNotifier';
+
+/**
+ * Call once, at the top level of the entry point: Android can deliver a notification tap to a
+ * headless task before any component mounts.
+ */
+export function createPhoneDevice(settings: SocialSignInSettings): Device {
+  return {
+    platform: Platform.OS,
+    storage: AsyncStorage,
+    network: createNetworkMonitor(),
+    photoPicker: createPhotoPicker(),
+    socialSignIn: createSocialSignIn(settings),
+    notifier: createSystemNotifier(),
+    files: createFileExchange(),
+    openSettings: () => Linking.openSettings(),
+  };
+}
