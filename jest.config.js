@@ -1,3 +1,44 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@invertase',
+  'expo.*',
+  'nanoid',
+  'firebase',
+  '@firebase',
+];
+
+const common = {
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+};
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  projects: [
+    {
+      ...common,
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{domain,store,rules,functions,scripts}/**/*.test.ts'],
+      // No trigger runs in this project, so a test calls each handler itself.
+      globals: { TEST_PROJECT_ID: 'demo-towerhall-handlers' },
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testEnvironment: 'node',
+      testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+      testMatch: ['<rootDir>/__tests__/{acceptance,screens,adapters}/**/*.test.{ts,tsx}'],
+      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      // Firestore needs its Node build, but only the phone build of Auth has AsyncStorage persistence.
+      moduleNameMapper: { '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn' },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      globals: { TEST_PROJECT_ID: 'demo-towerhall' },
+    },
+  ],
 };

@@ -33,7 +33,11 @@ runCommand(async () => {
   const input = parseArguments();
   const app = initializeApp({ projectId: input.project });
   const firestore = getFirestore(app);
-  const context = { firestore, auth: getAuth(app), pushSender: createFirestorePushSender(firestore) };
+  const context = {
+    firestore,
+    auth: getAuth(app),
+    pushSender: createFirestorePushSender(firestore),
+  };
   const { isNewComplex, passwordLink } = await provisionComplex(context, input);
 
   console.log(isNewComplex ? `Created ${input.id}.` : `${input.id} exists and was left unchanged.`);

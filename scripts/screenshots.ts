@@ -25,7 +25,8 @@ async function waitForContent(page: Page, isLoadingExpected: boolean): Promise<v
   if (!isLoadingExpected) {
     await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   }
-  const areImagesComplete = () => [...document.images].every(image => image.complete);
+  const areImagesComplete = () =>
+    [...document.images].every(image => image.complete || !image.checkVisibility());
   await page.waitForFunction(areImagesComplete, null, { timeout: IMAGE_TIMEOUT_MS });
 }
 

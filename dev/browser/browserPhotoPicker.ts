@@ -19,7 +19,8 @@ async function storePhoto(file: File): Promise<string> {
 
 export function createBrowserPhotoPicker(deniedPermissions: string[]): PhotoPicker {
   const getDisplayUri = (uri: string) => sessionStorage.getItem(uri) ?? '';
-  const deletePhotos = async (uris: string[]) => uris.forEach(uri => sessionStorage.removeItem(uri));
+  const deletePhotos = async (uris: string[]) =>
+    uris.forEach(uri => sessionStorage.removeItem(uri));
   return {
     getDisplayUri,
     deletePhotos,

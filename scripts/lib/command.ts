@@ -4,15 +4,19 @@ export class UsageError extends Error {}
 const cleanups: (() => Promise<void>)[] = [];
 let shutdown: Promise<void> | undefined;
 
-/** Registers work that runs when the command ends, fails or is interrupted. */
+/** Registers work that runs when the command ends, fails or is interrupted, last first. */
 export function addCleanup(cleanup: () => Promise<void>): void {
   cleanups.push(cleanup);
 }
 
+async function runCleanups(): Promise<void> {
+  for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
+    await cleanup().catch(console.error);
+  }
+}
+
 export function exitCommand(exitCode: number): Promise<void> {
-  shutdown ??= Promise.allSettled(cleanups.map(cleanup => cleanup())).then(() =>
-    process.exit(exitCode),
-  );
+  shutdown ??= runCleanups().then(() => process.exit(exitCode));
   return shutdown;
 }
 

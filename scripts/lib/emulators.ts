@@ -1,5 +1,5 @@
 import { context as createBuildContext } from 'esbuild';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEMO_PROJECT_ID, getPortOffset, getPorts } from '../../dev/environment';
@@ -36,6 +36,19 @@ function writeEmulatorConfig(): string {
   return configPath;
 }
 
+/**
+ * Gives the CLI its own state, so that it contacts nothing outside the machine: no signed-in
+ * account, no analytics consent, and a message of the day that is already fresh.
+ */
+function createCliStateDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'towerhall-'));
+  mkdirSync(`${directory}/configstore`);
+  const settings = { motd: { fetched: Date.now() } };
+  writeFileSync(`${directory}/configstore/firebase-tools.json`, JSON.stringify(settings));
+  addCleanup(async () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
 export async function startEmulators({ isWatching = false } = {}): Promise<void> {
   require('../../firestore.d/assemble');
   requireProgram(['java'], 'Java 17 or newer');
@@ -51,9 +64,7 @@ export async function startEmulators({ isWatching = false } = {}): Promise<void>
   await functionsBuild.rebuild();
   await (isWatching ? functionsBuild.watch() : functionsBuild.dispose());
 
-  // The CLI keeps its hub locator and its sockets in the temporary directory.
-  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'towerhall-'));
-  addCleanup(async () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+  const stateDirectory = createCliStateDirectory();
   await startService({
     name: `emulators-${getPortOffset()}`,
     program: firebasePath,
@@ -66,11 +77,11 @@ export async function startEmulators({ isWatching = false } = {}): Promise<void>
       ...['--inspect-functions', String(ports.inspector)],
     ],
     environment: {
-      // With CI set, the CLI does not fetch its message of the day or check for updates.
-      CI: 'true',
+      NO_UPDATE_NOTIFIER: '1',
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-      TMPDIR: temporaryDirectory,
+      TMPDIR: stateDirectory,
+      XDG_CONFIG_HOME: stateDirectory,
     },
     readyText: 'All emulators ready',
   });

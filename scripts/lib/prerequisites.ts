@@ -14,8 +14,10 @@ function isExecutable(filePath: string): boolean {
 
 /** Returns the path of the first of `programNames` that is on PATH. */
 export function requireProgram(programNames: string[], description: string): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = programNames.flatMap(name => directories.map(dir => path.join(dir, name)));
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = programNames.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const programPath = candidates.find(isExecutable);
   if (!programPath) {
     throw new UsageError(`${programNames[0]} is not on PATH. Install ${description} first.`);

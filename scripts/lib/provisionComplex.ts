@@ -113,7 +113,13 @@ async function appointManager(
     await firestore
       .batch()
       .set(firestore.doc(`users/${userId}`), { ...contact, showPhone: false, createdAt: now })
-      .set(reference, { ...contact, ...residence, ...appointment, submittedAt: now, approvedAt: now })
+      .set(reference, {
+        ...contact,
+        ...residence,
+        ...appointment,
+        submittedAt: now,
+        approvedAt: now,
+      })
       .commit();
   } else if (membership.status !== 'approved') {
     await reference.update({ ...appointment, approvedAt: now });
@@ -132,7 +138,9 @@ export async function provisionComplex(
   const account = await findOrCreateAccount(context, email);
   if (!account.emailVerified) {
     // Anyone can sign up with an address that is not theirs.
-    throw new UsageError(`${email} has an unverified account. Verify or delete it, then run again.`);
+    throw new UsageError(
+      `${email} has an unverified account. Verify or delete it, then run again.`,
+    );
   }
   const isNewComplex = await createComplexOnce(context, input);
   await appointManager(context, account, input);

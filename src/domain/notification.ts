@@ -16,13 +16,7 @@ export const NOTIFICATION_TYPES = [...PREFERENCE_TYPES, 'urgent', 'post', 'manag
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export type NotificationTargetType =
-  | 'announcement'
-  | 'post'
-  | 'conversation'
-  | 'request'
-  | 'knownIssue'
-  | 'applicants'
-  | 'reports';
+  'announcement' | 'post' | 'conversation' | 'request' | 'knownIssue' | 'applicants' | 'reports';
 
 export const notificationSchema = defineDocument({
   userId: field.text,

@@ -26,7 +26,11 @@ export function foldText(text: string): string {
 }
 
 function splitWords(text: string): string[] {
-  return foldText(text).replace(CJK_RUN_PATTERN, ' $& ').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return (
+    foldText(text)
+      .replace(CJK_RUN_PATTERN, ' $& ')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
 }
 
 function buildWordTokens(word: string): string[] {

@@ -1,10 +1,6 @@
 /** The collection of the document that an image belongs to. */
 export type MediaKind =
-  | 'announcements'
-  | 'posts'
-  | 'listings'
-  | 'lostFoundItems'
-  | 'maintenanceRequests';
+  'announcements' | 'posts' | 'listings' | 'lostFoundItems' | 'maintenanceRequests';
 
 export type ImageSize = 'thumbnail' | 'full';
 

@@ -8,12 +8,16 @@ import { Touchable } from './Touchable';
 const SEGMENT_MARGIN = 3;
 
 interface SegmentedControlProps<Value> {
-  options: Option<Value>[];
+  options: Option<NoInfer<Value>>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
-export function SegmentedControl<Value>({ options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const colors = useColors();
   const selectedStyle = { backgroundColor: colors.surface, boxShadow: SHADOW.card };
   return (

@@ -10,7 +10,10 @@ export interface LiveDocumentResult<Row> {
   refresh(): void;
 }
 
-function getStatus<Row>({ value, status }: LiveState<Row | null>): LiveDocumentResult<Row>['status'] {
+function getStatus<Row>({
+  value,
+  status,
+}: LiveState<Row | null>): LiveDocumentResult<Row>['status'] {
   if (value) {
     return 'ready';
   }

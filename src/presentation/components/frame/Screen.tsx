@@ -44,7 +44,9 @@ export function Screen({ children, header, footer, floatingAction, isSurface }: 
       keyboardVerticalOffset={-bottomInset}
       style={[styles.flexible, { backgroundColor }]}
     >
-      <View style={[barStyle, { paddingTop: insets.top }, !!header && styles.header]}>{header}</View>
+      <View style={[barStyle, { paddingTop: insets.top }, !!header && styles.header]}>
+        {header}
+      </View>
       <OfflineBar />
       <View style={styles.flexible}>
         <BottomClearanceContext value={clearance + SPACING.lg}>{children}</BottomClearanceContext>

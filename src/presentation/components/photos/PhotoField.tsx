@@ -65,7 +65,9 @@ export function PhotoField({ uris, maxCount, onChange, error, hasCover }: PhotoF
                 onPress={() => onChange([uri, ...withoutUri(uri)])}
               >
                 <Photo uri={uri} style={styles.tile} />
-                <View style={styles.cover}>{index === 0 && <Badge label="Cover" tone="info" />}</View>
+                <View style={styles.cover}>
+                  {index === 0 && <Badge label="Cover" tone="info" />}
+                </View>
               </Touchable>
             ) : (
               <Photo uri={uri} style={styles.tile} />

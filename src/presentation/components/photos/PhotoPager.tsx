@@ -14,7 +14,13 @@ interface PhotoPagerProps {
 }
 
 /** Full-width pages with a position indicator. */
-export function PhotoPager({ uris, renderPage, height, initialIndex = 0, ...props }: PhotoPagerProps) {
+export function PhotoPager({
+  uris,
+  renderPage,
+  height,
+  initialIndex = 0,
+  ...props
+}: PhotoPagerProps) {
   const { overlay } = useColors();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(initialIndex);

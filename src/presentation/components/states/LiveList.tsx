@@ -16,11 +16,10 @@ const ROW_GAP = SPACING.md;
 /** Within this distance of the top, a new first row scrolls into view. */
 const FOLLOW_NEW_ROWS = { autoscrollToTopThreshold: 80 };
 
-interface LiveListProps<Row>
-  extends Pick<
-    FlashListProps<Row>,
-    'numColumns' | 'getItemType' | 'onScroll' | 'maintainVisibleContentPosition'
-  > {
+interface LiveListProps<Row> extends Pick<
+  FlashListProps<Row>,
+  'numColumns' | 'getItemType' | 'onScroll' | 'maintainVisibleContentPosition'
+> {
   /** To filter or extend the rows, pass `{ ...list, rows }`. */
   list: LiveListResult<Row>;
   renderRow(row: Row, index: number): ReactElement;

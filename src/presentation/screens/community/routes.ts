@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '../../navigation/types';
 
 export type CommunityRoutes = {
-PostDetail: { postId: string };
+  PostDetail: { postId: string };
 };
 
 export const communityRoutes: RouteDefinition[] = [];

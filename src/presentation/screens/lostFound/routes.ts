@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '../../navigation/types';
 
 export type LostFoundRoutes = {
-LostFoundDetail: { itemId: string };
+  LostFoundDetail: { itemId: string };
 };
 
 export const lostFoundRoutes: RouteDefinition[] = [];

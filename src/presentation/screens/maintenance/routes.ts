@@ -1,7 +1,8 @@
 import type { RouteDefinition } from '../../navigation/types';
 
 export type MaintenanceRoutes = {
-RequestDetail: { requestId: string }; KnownIssueDetail: { knownIssueId: string };
+  RequestDetail: { requestId: string };
+  KnownIssueDetail: { knownIssueId: string };
 };
 
 export const maintenanceRoutes: RouteDefinition[] = [];

@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '../../navigation/types';
 
 export type MarketplaceRoutes = {
-ListingDetail: { listingId: string };
+  ListingDetail: { listingId: string };
 };
 
 export const marketplaceRoutes: RouteDefinition[] = [];

@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '../../navigation/types';
 
 export type ModerationRoutes = {
-BlockedNeighbors: undefined;
+  BlockedNeighbors: undefined;
 };
 
 export const moderationRoutes: RouteDefinition[] = [];

@@ -37,7 +37,11 @@ export function PushBanner({ push, onOpen, onDismiss }: PushBannerProps) {
   return (
     <Animated.View style={[styles.banner, appearance, { top, opacity }]}>
       <Touchable label={label} onPress={onOpen} style={styles.content}>
-        {push.isUrgent ? <IconTile icon="warning" tone="error" /> : <IconTile icon="notifications" />}
+        {push.isUrgent ? (
+          <IconTile icon="warning" tone="error" />
+        ) : (
+          <IconTile icon="notifications" />
+        )}
         <Column isFlexible>
           <Text variant="bodyStrong" numberOfLines={1}>
             {push.title}

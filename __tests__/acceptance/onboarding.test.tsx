@@ -1,0 +1,84 @@
+import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
+import { readDocument } from '../support/documents';
+import { launchApp } from '../support/launchApp';
+
+const PENDING_TITLE = 'Awaiting verification by management';
+
+async function submitJoinForm(app) {
+  await app.fill('Name', 'Sofia Alvarez');
+  await app.press('Tower B', 'radio');
+  await app.fill('Unit', '1204');
+  await app.press('Ask to join');
+}
+
+describe('check 1: pending access', () => {
+  it('shows Pending and no feed after the join form', async () => {
+    const app = await launchApp(await seedAccount(await seedComplex()));
+
+    await submitJoinForm(app);
+
+    expect(await app.findByText(PENDING_TITLE)).toBeOnTheScreen();
+    expect(app.getByText('Tower B · Unit 1204')).toBeOnTheScreen();
+    expect(app.queryAllByRole('tab')).toHaveLength(0);
+  });
+
+  it('lets a pending user open Profile', async () => {
+    const applicant = await seedResident(await seedComplex(), { status: 'pending' });
+    const app = await launchApp(applicant);
+
+    await app.press('Profile');
+
+    expect(await app.findByText(applicant.email)).toBeOnTheScreen();
+  });
+});
+
+describe('check 2: approval', () => {
+  it('opens Home for the applicant when a manager approves', async () => {
+    const complex = await seedComplex();
+    const applicant = await seedResident(complex, { status: 'pending', displayName: 'Sofia' });
+    const applicantApp = await launchApp(applicant);
+    const managerApp = await launchApp(await seedManager(complex));
+    await applicantApp.findByText(PENDING_TITLE);
+
+    await managerApp.press(/^Management/);
+    await managerApp.press('Approve Sofia');
+
+    expect(await applicantApp.findByText('No announcements yet')).toBeOnTheScreen();
+    expect(applicantApp.getAllByRole('tab')).toHaveLength(5);
+  });
+});
+
+describe('rejection', () => {
+  it("shows the manager's reason to the applicant", async () => {
+    const complex = await seedComplex();
+    const applicant = await seedResident(complex, { status: 'pending', displayName: 'Sofia' });
+    const applicantApp = await launchApp(applicant);
+    const managerApp = await launchApp(await seedManager(complex));
+
+    await managerApp.press(/^Management/);
+    await managerApp.press('Reject Sofia');
+    await managerApp.fill('Reason', 'No such unit');
+    await managerApp.press('Reject request');
+
+    expect(await applicantApp.findByText('From the office: No such unit')).toBeOnTheScreen();
+  });
+
+  it('returns to Pending when the applicant resubmits', async () => {
+    const applicant = await seedResident(await seedComplex(), { status: 'rejected' });
+    const app = await launchApp(applicant);
+
+    await app.press('Apply again');
+    await submitJoinForm(app);
+
+    expect(await app.findByText(PENDING_TITLE)).toBeOnTheScreen();
+    expect(await readDocument(`memberships/${applicant.userId}`)).toMatchObject({ unit: '1204' });
+  });
+});
+
+it('tells a pending user who refreshes that they are still waiting', async () => {
+  const app = await launchApp(await seedResident(await seedComplex(), { status: 'pending' }));
+
+  await app.press('Refresh');
+
+  expect(await app.findByText('Still waiting for the office')).toBeOnTheScreen();
+});
