@@ -1,12 +1,29 @@
-export interface ConversationSubject {
-  subjectType: 'listing' | 'lostfound';
-  subjectId: string;
-  ownerId: string;
-}
+import { useNavigation } from '@react-navigation/native';
+import type { ConversationSubject } from '../../../domain/conversation';
+import { useRequest } from '../../hooks/useRequest';
+import { useMemberServices } from '../../providers/contexts';
 
-export function useOpenConversation(): {
+interface ConversationOpener {
+  /** Opens the member's thread with the subject's owner, and creates it the first time. */
   openConversation(subject: ConversationSubject): void;
   isOpening: boolean;
-} {
-  return { openConversation: () => {}, isOpening: false };
+}
+
+export function useOpenConversation(): ConversationOpener {
+  const navigation = useNavigation();
+  const { conversations } = useMemberServices();
+  const { runRequest, isRunning } = useRequest();
+
+  function openConversation(subject: ConversationSubject): void {
+    runRequest(async () => {
+      const conversationId = await conversations.ensureConversation(subject);
+      // The member may have left the screen during the request.
+      if (navigation.isFocused()) {
+        // Returns to the thread if the subject was opened from it.
+        navigation.navigate('Conversation', { conversationId }, { pop: true });
+      }
+    });
+  }
+
+  return { openConversation, isOpening: isRunning };
 }
