@@ -1,0 +1,113 @@
+export const MAX_PRICE_MINOR = 10_000_000;
+
+// ISO 4217. `Intl` is not the source: its digits differ between OS versions, and prices are stored.
+const ZERO_DIGIT_CURRENCIES = /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
+const THREE_DIGIT_CURRENCIES = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
+/** In these, a period never groups thousands: "19.999" is a typo, not 19,999. */
+const DECIMAL_POINT_CURRENCIES = /AED|AUD|CAD|CHF|CNY|GBP|HKD|INR|JPY|KRW|MXN|NZD|PHP|SGD|USD/;
+
+/** "1,200", "1.200", "1 200", "1'200" or "1,20,000", with one separator throughout. */
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2}\1|(?:\d{3}\1)*)\d{3}$/;
+
+const formatters = new Map<string, Intl.NumberFormat>();
+
+export function getMinorDigitCount(currency: string): number {
+  if (ZERO_DIGIT_CURRENCIES.test(currency)) {
+    return 0;
+  }
+  return THREE_DIGIT_CURRENCIES.test(currency) ? 3 : 2;
+}
+
+/** Cached, because creating a formatter is slow on Hermes and each card formats a price. */
+function getFormatter(currency: string, digitCount: number): Intl.NumberFormat {
+  const key = `${currency} ${digitCount}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat('en-US', {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    });
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+/** Formats as "$85", "$19.99" or "¥3,000". */
+export function formatPrice(priceMinor: number, currency: string): string {
+  const digitCount = getMinorDigitCount(currency);
+  const amount = priceMinor / 10 ** digitCount;
+  return getFormatter(currency, Number.isInteger(amount) ? 0 : digitCount).format(amount);
+}
+
+export function getCurrencySymbol(currency: string): string {
+  return formatPrice(0, currency).replace(/[\d\s]/g, '');
+}
+
+/** Formats as "85" or "19.99", for a text field. */
+export function formatPriceInput(priceMinor: number, currency: string): string {
+  return formatPrice(priceMinor, currency).replace(/[^\d.]/g, '');
+}
+
+/** Removes the code ("CAD"), symbol ("CA$") or sign ("$") of `currency` from either end. */
+function stripCurrency(text: string, currency: string): string {
+  const symbol = getCurrencySymbol(currency);
+  const normalized = text.normalize('NFKC').trim().toUpperCase();
+  for (const affix of [currency, symbol, symbol.replace(/[A-Z]/g, '')].filter(Boolean)) {
+    if (normalized.startsWith(affix)) {
+      return normalized.slice(affix.length).trim();
+    }
+    if (normalized.endsWith(affix)) {
+      return normalized.slice(0, -affix.length).trim();
+    }
+  }
+  return normalized;
+}
+
+/** Splits off a final separator and the digits after it, if `digitCount` has room for them. */
+function splitAmount(amount: string, digitCount: number) {
+  const [, integer = '', separator = '', fraction = ''] = /^(.*)([.,])(\d*)$/.exec(amount) ?? [];
+  const hasFraction = separator && fraction.length <= digitCount && !integer.includes(separator);
+  return hasFraction ? { integer, fraction } : { integer: amount, fraction: '' };
+}
+
+/** Returns minor units of any size, or null if `amount` is not an unsigned number. */
+function parseAmount(amount: string, currency: string): number | null {
+  const digitCount = getMinorDigitCount(currency);
+  const { integer, fraction } = splitAmount(amount, digitCount);
+  const allowsGrouping = !(integer.includes('.') && DECIMAL_POINT_CURRENCIES.test(currency));
+  const isInteger =
+    /^\d*$/.test(integer) || (allowsGrouping && GROUPED_INTEGER_PATTERN.test(integer));
+  if (!isInteger || integer + fraction === '') {
+    return null;
+  }
+  return Number(integer.replace(/\D/g, '') + fraction.padEnd(digitCount, '0'));
+}
+
+/** Returns minor units, or null unless `text` is a price from 0 to `MAX_PRICE_MINOR`. */
+export function parsePrice(text: string, currency: string): number | null {
+  const priceMinor = parseAmount(stripCurrency(text, currency), currency);
+  return priceMinor !== null && priceMinor <= MAX_PRICE_MINOR ? priceMinor : null;
+}
+
+/** Says why `parsePrice` refuses `text`. Returns null if it does not. */
+export function getPriceError(text: string, currency: string): string | null {
+  const amount = stripCurrency(text, currency);
+  const digitCount = getMinorDigitCount(currency);
+  if (parsePrice(text, currency) !== null) {
+    return null;
+  }
+  if (amount === '') {
+    return 'Enter a price, or choose Free.';
+  }
+  if (/^[-−–]/.test(amount)) {
+    return "A price can't be negative.";
+  }
+  if (parseAmount(amount, currency) !== null) {
+    return `The highest price is ${formatPrice(MAX_PRICE_MINOR, currency)}.`;
+  }
+  if (/^\d*[.,]\d+$/.test(amount)) {
+    return digitCount === 0 ? 'Use a whole number.' : `Use up to ${digitCount} decimal places.`;
+  }
+  return 'Enter the price as a number, such as 25.';
+}

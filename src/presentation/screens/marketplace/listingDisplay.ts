@@ -1,0 +1,32 @@
+import type {
+  Listing,
+  ListingCondition,
+  ListingStatus,
+  ListingType,
+} from '../../../domain/listing';
+import { formatPrice } from '../../../domain/price';
+import type { BadgeProps } from '../../components/Badge';
+
+export const LISTING_TYPE_LABELS: Record<ListingType, string> = {
+  sell: 'For sale',
+  trade: 'Trade',
+  free: 'Free',
+};
+
+export const CONDITION_LABELS: Record<ListingCondition, string> = {
+  new: 'New',
+  good: 'Good condition',
+  fair: 'Fair condition',
+};
+
+export const LISTING_STATUS_BADGES: Record<ListingStatus, BadgeProps> = {
+  open: { label: 'Available', tone: 'success' },
+  reserved: { label: 'Reserved', tone: 'warning' },
+  sold: { label: 'Sold', tone: 'info' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
+};
+
+/** Formats as "$85", "Trade" or "Free". */
+export function formatListingTerms({ type, priceMinor, currency }: Listing): string {
+  return priceMinor === null ? LISTING_TYPE_LABELS[type] : formatPrice(priceMinor, currency);
+}
