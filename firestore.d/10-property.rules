@@ -1,7 +1,18 @@
     // Property
 
     match /complexes/{complexId} {
+      function isValidOffice(data) {
+        let emergencyPhone = data.get('emergencyPhone', null);
+        let officeHours = data.get('officeHours', null);
+        return isOptionalPhone(data.get('officePhone', null))
+          && (isOptionalPhone(emergencyPhone) || emergencyPhone.matches('[0-9]{2,6}'))
+          && (officeHours == null || isText(officeHours, 1, 200));
+      }
+
       allow get: if request.auth != null;
+      allow update: if isManager(complexId)
+        && changesOnly(['officePhone', 'emergencyPhone', 'officeHours'])
+        && isValidOffice(request.resource.data);
     }
 
     match /towers/{towerId} {

@@ -8,6 +8,7 @@ async function submitJoinForm(app) {
   await app.fill('Name', 'Sofia Alvarez');
   await app.press('Tower B', 'radio');
   await app.fill('Unit', '1204');
+  await app.press(/^I agree/, 'switch');
   await app.press('Ask to join');
 }
 

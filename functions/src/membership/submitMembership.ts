@@ -1,9 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { object } from 'yup';
 import { AppError } from '../../../src/domain/errors';
-import { defineJoinInput, type Membership } from '../../../src/domain/membership';
+import type { Membership } from '../../../src/domain/membership';
 import type { Complex, Tower } from '../../../src/domain/property';
 import { idSchema } from '../../../src/domain/schema';
+import { defineApplicationInput } from '../../../src/domain/terms';
 import { requireRow } from '../core/authorization';
 import type { CallRequest, ServerContext } from '../core/context';
 import { consumeDailyLimit } from '../core/dailyLimit';
@@ -20,7 +21,8 @@ export async function handleSubmitMembership(
   const { firestore, auth } = context;
   const { complexId, towerId } = parseInput(locationSchema, data);
   const complex = await requireRow<Complex>(context, complexId, `complexes/${complexId}`);
-  const { displayName, unit, phone } = parseInput(defineJoinInput(complex.countryCode), data);
+  const application = parseInput(defineApplicationInput(complex.countryCode), data);
+  const { displayName, unit, phone, acceptedTermsVersion } = application;
   const { email = '' } = await auth.getUser(userId);
   const contact = { complexId, displayName, email, phone: phone || null };
   const userReference = firestore.doc(`users/${userId}`);
@@ -41,7 +43,8 @@ export async function handleSubmitMembership(
 
     const now = FieldValue.serverTimestamp();
     const userDefaults = user.exists ? {} : { showPhone: false, createdAt: now };
-    transaction.set(userReference, { ...contact, ...userDefaults }, { merge: true });
+    const acceptance = { acceptedTermsVersion, acceptedTermsAt: now };
+    transaction.set(userReference, { ...contact, ...acceptance, ...userDefaults }, { merge: true });
     transaction.set(membershipReference, {
       ...contact,
       userId,

@@ -6,7 +6,8 @@ import { withTimeout } from '../../data/timeout';
 import { updateDocument } from '../../data/writes';
 import type { ProfileInput, User } from '../../domain/account';
 import type { DocumentSource } from '../../domain/interfaces/LiveSource';
-import type { JoinInput, Membership } from '../../domain/membership';
+import type { Membership } from '../../domain/membership';
+import type { ApplicationInput } from '../../domain/terms';
 import type { Dependencies } from '../dependencies';
 
 export function createAccountService({ client, complexId }: Dependencies) {
@@ -24,7 +25,7 @@ export function createAccountService({ client, complexId }: Dependencies) {
       return memberships.parseSnapshot(await withTimeout(getDocFromServer(reference)));
     },
 
-    submitMembership(input: JoinInput): Promise<void> {
+    submitMembership(input: ApplicationInput): Promise<void> {
       return callFunction(client, 'submitMembership', { ...input, complexId });
     },
 

@@ -3,16 +3,19 @@ import {
   GoogleAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
+  reload,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
+  type Auth,
   type AuthCredential,
+  type User,
 } from 'firebase/auth';
 import { withTimeout } from '../../data/timeout';
 import type { Credentials } from '../../domain/account';
-import { getErrorCode } from '../../domain/errors';
+import { AppError, getErrorCode } from '../../domain/errors';
 import type { SocialCredential, SocialProvider } from '../../domain/interfaces/Device';
 import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
 import type { Dependencies } from '../dependencies';
@@ -24,6 +27,15 @@ export function toAuthCredential(
   return provider === 'google'
     ? GoogleAuthProvider.credential(idToken)
     : new OAuthProvider('apple.com').credential({ idToken, rawNonce });
+}
+
+/** Waits for Auth to restore the stored user, which launch does not. */
+export async function requireCurrentUser(auth: Auth): Promise<User> {
+  await withTimeout(auth.authStateReady());
+  if (!auth.currentUser) {
+    throw new AppError('unauthenticated', 'A signed-in user is required: currentUser=null');
+  }
+  return auth.currentUser;
 }
 
 export function createAuthService({ client: { auth }, device }: Dependencies) {
@@ -60,6 +72,16 @@ export function createAuthService({ client: { auth }, device }: Dependencies) {
     async signUp({ email, password }: Credentials): Promise<void> {
       const { user } = await withTimeout(createUserWithEmailAndPassword(auth, email, password));
       await withTimeout(sendEmailVerification(user));
+    },
+
+    async sendVerificationLink(): Promise<void> {
+      await withTimeout(sendEmailVerification(await requireCurrentUser(auth)));
+    },
+
+    async fetchIsEmailVerified(): Promise<boolean> {
+      const user = await requireCurrentUser(auth);
+      await withTimeout(reload(user));
+      return user.emailVerified;
     },
 
     /** Succeeds for an unknown address too, so that the form does not reveal who has an account. */

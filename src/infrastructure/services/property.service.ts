@@ -5,7 +5,9 @@ import { areas, complexes, towers } from '../../data/collections/property';
 import { createDocumentSource } from '../../data/live/documentSource';
 import { createListSource } from '../../data/live/listSource';
 import { withTimeout } from '../../data/timeout';
+import { updateDocument } from '../../data/writes';
 import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSource';
+import type { OfficeInput } from '../../domain/office';
 import type { Area, Complex, Tower } from '../../domain/property';
 import type { Dependencies } from '../dependencies';
 
@@ -40,7 +42,16 @@ export function createPropertyService({ client, complexId }: Dependencies) {
     return withTimeout(batch.commit());
   }
 
+  function updateOffice({ officePhone, emergencyPhone, officeHours }: OfficeInput): Promise<void> {
+    return updateDocument(complexes.getDocumentReference(client, complexId), {
+      officePhone: officePhone || null,
+      emergencyPhone: emergencyPhone || null,
+      officeHours: officeHours || null,
+    });
+  }
+
   return {
+    updateOffice,
     watchComplex: (): DocumentSource<Complex> => createDocumentSource(client, complexes, complexId),
     watchTowers: (): ListSource<Tower> => watchSorted(towers),
     watchAreas: (): ListSource<Area> => watchSorted(areas),

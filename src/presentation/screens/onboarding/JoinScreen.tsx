@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { defineJoinInput, MEMBERSHIP_LIMITS } from '../../../domain/membership';
+import { MEMBERSHIP_LIMITS } from '../../../domain/membership';
 import { formatPhoneNumber } from '../../../domain/phoneNumber';
+import { defineApplicationInput, NO_TERMS_VERSION } from '../../../domain/terms';
 import { ChipGroup, ChipOptions } from '../../components/Chips';
 import { Field } from '../../components/forms/Field';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -17,6 +18,7 @@ import { useAccountSession, useServices } from '../../providers/contexts';
 import { NameField, PhoneField } from '../profile/ContactFields';
 import { useConfirmSignOut } from '../profile/useConfirmSignOut';
 import { Introduction } from './Introduction';
+import { TermsField } from './TermsField';
 
 export function JoinScreen() {
   const navigation = useNavigation();
@@ -32,8 +34,9 @@ export function JoinScreen() {
       towerId: towers.find(tower => tower.id === previous?.towerId)?.id ?? '',
       unit: previous?.unit ?? '',
       phone: formatPhoneNumber(previous?.phone ?? '', complex.countryCode),
+      acceptedTermsVersion: NO_TERMS_VERSION,
     },
-    schema: defineJoinInput(complex.countryCode),
+    schema: defineApplicationInput(complex.countryCode),
     onSubmit: account.submitMembership,
     // A first application needs no navigation: the new membership replaces the routes.
     onSuccess: () => previous && navigation.goBack(),
@@ -81,6 +84,11 @@ export function JoinScreen() {
           onSubmitEditing={() => form.focusField('phone')}
         />
         <PhoneField {...form.getFieldProps('phone')} />
+        <TermsField
+          acceptedVersion={form.values.acceptedTermsVersion}
+          error={form.getError('acceptedTermsVersion')}
+          onChange={version => form.setValue('acceptedTermsVersion', version)}
+        />
       </ScrollContent>
     </Screen>
   );

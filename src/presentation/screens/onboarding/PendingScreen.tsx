@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { MembershipStatus } from '../../../domain/membership';
 import { joinDetails } from '../../../domain/text';
 import { Button } from '../../components/Button';
@@ -14,6 +15,8 @@ import { useComplex, useMembership, useTowerName, useUser } from '../../hooks/us
 import { useRequest } from '../../hooks/useRequest';
 import { useToast } from '../../hooks/useToast';
 import { useAccountSession, useServices } from '../../providers/contexts';
+import { OfficeContacts } from '../profile/OfficeContacts';
+import { EmailVerificationNotice } from './EmailVerificationNotice';
 
 const WAITING_STATE: EmptyStateProps = {
   icon: 'hourglass-top',
@@ -46,10 +49,12 @@ export function PendingScreen() {
   const getTowerName = useTowerName();
   const showToast = useToast();
   const { runRequest, isRunning } = useRequest();
+  const [refreshCount, setRefreshCount] = useState(0);
 
   async function refreshMembership(): Promise<void> {
     const membership = await account.fetchMembership(session.userId);
     session.refresh();
+    setRefreshCount(count => count + 1);
     if (membership?.status === 'pending') {
       showToast('Still waiting for the office');
     }
@@ -77,6 +82,7 @@ export function PendingScreen() {
       <ScrollContent>
         <EmptyState {...STATES[status]} />
         {rejectReason && <Notice tone="warning" message={`From the office: ${rejectReason}`} />}
+        {status === 'pending' && <EmailVerificationNotice refreshCount={refreshCount} />}
         <Section title="Your details">
           <ListRow
             icon="apartment"
@@ -85,6 +91,7 @@ export function PendingScreen() {
             onPress={() => navigate('Join')}
           />
         </Section>
+        <OfficeContacts title="Questions?" />
       </ScrollContent>
     </Screen>
   );

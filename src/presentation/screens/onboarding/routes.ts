@@ -1,4 +1,5 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { termsRoutes } from '../profile/routes';
 import { JoinScreen } from './JoinScreen';
 import { PasswordResetScreen } from './PasswordResetScreen';
 import { PendingScreen } from './PendingScreen';
@@ -19,9 +20,12 @@ export const signedOutRoutes: RouteDefinition[] = [
   { name: 'PasswordReset', component: PasswordResetScreen },
 ];
 
-export const joinRoutes: RouteDefinition[] = [{ name: 'Join', component: JoinScreen }];
+export const joinRoutes: RouteDefinition[] = [
+  { name: 'Join', component: JoinScreen },
+  ...termsRoutes,
+];
 
 export const applicantRoutes: RouteDefinition[] = [
   { name: 'Pending', component: PendingScreen },
-  ...joinRoutes,
+  { name: 'Join', component: JoinScreen },
 ];

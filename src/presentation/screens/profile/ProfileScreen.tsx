@@ -59,6 +59,14 @@ export function ProfileScreen() {
     <Screen header={<Header title="Profile" />}>
       <ScrollContent>
         <IdentityCard />
+        <Section>
+          <ListRow
+            icon="support-agent"
+            title="Office"
+            subtitle="Hours, phone and emergency number"
+            onPress={() => navigate('Office')}
+          />
+        </Section>
         <Section title="Privacy">
           <SwitchRow
             icon="phone"
@@ -76,6 +84,14 @@ export function ProfileScreen() {
           )}
         </Section>
         {isMember && <NotificationPreferences />}
+        <Section title="About">
+          <ListRow
+            icon="gavel"
+            title="Community rules"
+            onPress={() => navigate('CommunityRules')}
+          />
+          <ListRow icon="policy" title="Privacy notice" onPress={() => navigate('PrivacyNotice')} />
+        </Section>
         <Section title="Account">
           <ListRow icon="logout" tone="neutral" title="Sign out" onPress={confirmSignOut} />
         </Section>

@@ -1,0 +1,20 @@
+import { number, type InferType } from 'yup';
+import { defineJoinInput } from './membership';
+
+/** Covers the community rules and the privacy notice. Increment it when either changes. */
+export const TERMS_VERSION = 1;
+export const NO_TERMS_VERSION = 0;
+
+const ACCEPTANCE_MESSAGE = 'To join, agree to the community rules and the privacy notice.';
+
+/** An earlier version is valid, because an app that is not updated still displays its own. */
+export function defineApplicationInput(countryCode: string) {
+  return defineJoinInput(countryCode).shape({
+    acceptedTermsVersion: number()
+      .required(ACCEPTANCE_MESSAGE)
+      .integer()
+      .moreThan(NO_TERMS_VERSION, ACCEPTANCE_MESSAGE)
+      .max(TERMS_VERSION),
+  });
+}
+export type ApplicationInput = InferType<ReturnType<typeof defineApplicationInput>>;
