@@ -19,5 +19,9 @@ export function createEmulatorClient(options: EmulatorClientOptions): FirebaseCl
   connectFirestoreEmulator(client.firestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
   const functionsPath = `${DEMO_PROJECT_ID}/${client.functions.region}`;
-  return { ...client, functionsUrl: `http://${host}:${ports.functions}/${functionsPath}` };
+  return {
+    ...client,
+    authUrl: `http://${host}:${ports.auth}/identitytoolkit.googleapis.com`,
+    functionsUrl: `http://${host}:${ports.functions}/${functionsPath}`,
+  };
 }

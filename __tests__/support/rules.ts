@@ -41,8 +41,8 @@ export function describeAccess(action, allowedKinds, attempt) {
 
   describe(action, () => {
     allowedKinds.forEach(kind =>
-      it(`allows a ${kind} user`, () => assertSucceeds(runAttempt(kind))),
+      it(`allows the ${kind} user`, () => assertSucceeds(runAttempt(kind))),
     );
-    deniedKinds.forEach(kind => it(`denies a ${kind} user`, () => assertFails(runAttempt(kind))));
+    deniedKinds.forEach(kind => it(`denies the ${kind} user`, () => assertFails(runAttempt(kind))));
   });
 }

@@ -11,6 +11,8 @@ export interface FirebaseClient {
   functions: Functions;
   /** The base URL of the HTTP functions. */
   functionsUrl: string;
+  /** The base URL of the Auth REST API. */
+  authUrl: string;
   clock: ServerClock;
 }
 
@@ -27,6 +29,7 @@ export function createFirebaseClient(
     firestore: getFirestore(app),
     functions,
     functionsUrl: `https://${functions.region}-${options.projectId}.cloudfunctions.net`,
+    authUrl: 'https://identitytoolkit.googleapis.com',
     clock: createServerClock(),
   };
 }

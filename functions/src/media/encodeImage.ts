@@ -27,8 +27,8 @@ async function encodeJpeg(image: Sharp, size: ImageSize): Promise<Buffer> {
 
 /** Returns upright JPEGs without metadata. */
 export async function encodeImage(input: Buffer): Promise<Record<ImageSize, Buffer>> {
-  // Imported here so that the other functions do not load it at cold start.
-  const { default: sharp } = await import('sharp');
+  // Required here so that the other functions do not load it at cold start.
+  const sharp: typeof import('sharp').default = require('sharp');
   try {
     const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXELS });
     const { format } = await image.metadata();

@@ -19,10 +19,13 @@ interface FormScreenProps {
   form: FormStatus;
   submitLabel: string;
   isLoading?: boolean;
+  /** Replaces the submit button while it is set, as suggestions above the keyboard do. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function FormScreen({ title, form, submitLabel, isLoading, children }: FormScreenProps) {
+export function FormScreen(props: FormScreenProps) {
+  const { title, form, submitLabel, isLoading, footer, children } = props;
   const navigation = useNavigation();
   const { confirmAction } = useSheet();
 
@@ -65,7 +68,7 @@ export function FormScreen({ title, form, submitLabel, isLoading, children }: Fo
           trailing={discardButton}
         />
       }
-      footer={<SubmitButton form={form} label={submitLabel} isLoading={isLoading} />}
+      footer={footer || <SubmitButton form={form} label={submitLabel} isLoading={isLoading} />}
     >
       <ScrollContent>{children}</ScrollContent>
     </Screen>
