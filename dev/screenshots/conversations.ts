@@ -1,3 +1,69 @@
+import type { PreviewPhone } from '../automation/previewPhone';
+import { TEST_LOGINS } from '../testLogins';
 import type { Scene } from './scene';
 
-export const conversationScenes: Scene[] = [];
+async function sendMessage(phone: PreviewPhone, text: string): Promise<void> {
+  await phone.fill('Message', text);
+  await phone.press('Send');
+}
+
+export const conversationScenes: Scene[] = [
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.waitForText(/Reserved · /);
+      await capture('list');
+      await phone.press(/Former resident/);
+      await capture('former-resident');
+      await phone.press('Back');
+      await phone.press(/Maximiliana.*sofa/);
+      await capture('long-texts');
+      await phone.press('Conversation options');
+      await capture('options');
+      await phone.press(/^Report/);
+      await phone.press(/Is it this model/, 'checkbox');
+      await capture('report-picker');
+      await phone.press('Close');
+      await phone.press('Conversation options');
+      await phone.press(/^Block/);
+      await phone.press('Block neighbor');
+      await phone.waitForText('You blocked this neighbor');
+      await capture('blocked');
+      await phone.press('Unblock');
+      await phone.press('Unblock neighbor');
+      await phone.waitForText('Neighbor unblocked');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.press(/Daniel Okafor.*bike/);
+      await phone.waitForText('Perfect. 6:30?');
+      await capture('thread');
+      // Reads continue, so the app is online and the write times out.
+      await phone.page.route(/Firestore\/Write/, route => route.abort());
+      await sendMessage(phone, 'I’ll bring cash.');
+      await capture('sending');
+      await phone.waitForText('Not sent. Tap to retry.');
+      await capture('not-sent');
+      await phone.fill('Message', 'And a pump, in case');
+      await phone.setOffline(true);
+      await capture('offline');
+    },
+  },
+  {
+    email: 'sam@example.com',
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.waitForText('No conversations yet');
+      await capture('empty-list');
+      await phone.press('Browse the marketplace');
+      await phone.press(/Film camera/);
+      await phone.press('Message seller');
+      await phone.waitForText('Say hello');
+      await capture('empty-thread');
+    },
+  },
+];

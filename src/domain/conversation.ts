@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { defineDocument, defineRequiredText, field } from './schema';
+import { defineDocument, field } from './schema';
 
 export const MAX_MESSAGE_LENGTH = 1000;
 
@@ -52,8 +52,6 @@ export const conversationReadSchema = defineDocument({
   readUntil: field.time,
 });
 export type ConversationRead = InferType<typeof conversationReadSchema>;
-
-export const messageTextSchema = defineRequiredText('Write a message.', MAX_MESSAGE_LENGTH);
 
 /** The subject determines the other participant, so there is one id per subject and pair. */
 export function buildConversationId(

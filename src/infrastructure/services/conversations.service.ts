@@ -106,10 +106,10 @@ export function createConversationsService({ client, complexId, member }: Member
       });
     },
 
-    markRead({ conversationId, createdAt }: Message): Promise<void> {
+    markRead(conversationId: string, messageTime: number): Promise<void> {
       const readId = `${conversationId}_${userId}`;
       // Rounds up, because the conversion can lose the microseconds of a server timestamp.
-      const readUntil = Timestamp.fromMillis(Math.ceil(createdAt));
+      const readUntil = Timestamp.fromMillis(Math.ceil(messageTime));
       const read = { complexId, conversationId, userId, readUntil };
       return withTimeout(setDoc(conversationReads.getDocumentReference(client, readId), read));
     },

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import type { Conversation } from '../../../domain/conversation';
+import { joinDetails } from '../../../domain/text';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { GUTTER, SPACING } from '../../constants/layout';
+import { useColors } from '../../hooks/useTheme';
+import { SubjectThumbnail } from './SubjectThumbnail';
+import { useSubjectSummary } from './useSubjectSummary';
+
+export function SubjectBar({ conversation }: { conversation: Conversation }) {
+  const { navigate } = useNavigation();
+  const colors = useColors();
+  const subject = useSubjectSummary(conversation);
+  const { title, detail, badge, isAvailable } = subject;
+
+  function openSubject(): void {
+    // `pop` returns to the subject's screen if the thread was opened from it.
+    if (conversation.subjectType === 'listing') {
+      navigate('ListingDetail', { listingId: conversation.subjectId }, { pop: true });
+    } else {
+      navigate('LostFoundDetail', { itemId: conversation.subjectId }, { pop: true });
+    }
+  }
+
+  return (
+    <Touchable
+      label={joinDetails(`About ${title}`, detail, badge?.label)}
+      disabled={!isAvailable}
+      onPress={openSubject}
+      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
+      <SubjectThumbnail subject={subject} size={44} />
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </Text>
+        {detail !== '' && (
+          <Text variant="caption" isSecondary numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {badge && <Badge {...badge} />}
+      {isAvailable && <Icon name="chevron-right" color={colors.secondaryText} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm + 2,
+    borderBottomWidth: 1,
+  },
+});
