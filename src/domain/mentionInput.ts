@@ -1,6 +1,7 @@
+import { ACCOUNT_LIMITS } from './account';
 import { shiftMention, type Mention, type MentionText } from './mention';
 
-const MAX_NAME_LENGTH = 40;
+
 // An "@" after one of these belongs to an e-mail address.
 const ADDRESS_CHARACTER_PATTERN = /[\w\u00c0-\u024f]/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
@@ -33,7 +34,7 @@ export function listCandidateNames(text: string, atIndex: number): string[] {
   const [line = ''] = text.slice(atIndex + 1).split(/[\n@]/);
   const names: string[] = [];
   let name = '';
-  for (const character of line.slice(0, MAX_NAME_LENGTH)) {
+  for (const character of line.slice(0, ACCOUNT_LIMITS.maxNameLength)) {
     name += character;
     if (character.trim() !== '' && !WORD_CHARACTER_PATTERN.test(line.charAt(name.length))) {
       names.unshift(name);
@@ -46,7 +47,7 @@ export function findMentionQuery(content: MentionText, cursorIndex: number): Men
   const text = content.text.slice(0, cursorIndex);
   const start = text.lastIndexOf('@');
   const name = text.slice(start + 1);
-  const isName = name.length <= MAX_NAME_LENGTH && !name.includes('\n');
+  const isName = name.length <= ACCOUNT_LIMITS.maxNameLength && !name.includes('\n');
   return isName && findTypedMentionIndexes({ ...content, text }).includes(start)
     ? { start, end: text.length, name }
     : null;

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { Post } from '../../../domain/post';
+import { formatCount } from '../../../domain/text';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useResident } from '../../hooks/useResident';
+import { useColors } from '../../hooks/useTheme';
+import { HiddenNotice } from '../moderation/HiddenNotice';
+import { Byline } from './Byline';
+import { CategoryBadge } from './CategoryBadge';
+import { ContentText } from './mentions/ContentText';
+
+const MAX_LINE_COUNT = 6;
+
+export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
+  const { navigate } = useNavigation();
+  const colors = useColors();
+  const { displayName } = useResident(post.authorId);
+  const replyLabel = post.replyCount ? formatCount(post.replyCount, 'reply', 'replies') : 'Reply';
+  const openPost = () => navigate('PostDetail', { postId: post.id });
+
+  return (
+    // Not a control itself, so that a screen reader reaches the controls inside it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={openPost}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Card style={styles.card}>
+        <Byline content={post} />
+        <HiddenNotice content={post} />
+        <ContentText content={post} numberOfLines={MAX_LINE_COUNT} />
+        <PhotoGrid uris={post.imageUrls} />
+        <Row gap="sm" justify="space-between" isWrapping style={styles.footer}>
+          <Touchable
+            label={`Open ${displayName}'s post, ${replyLabel}`}
+            onPress={openPost}
+            style={styles.replies}
+          >
+            <Icon name="chat-bubble-outline" size={18} color={colors.secondaryText} />
+            <Text variant="caption" isSecondary>
+              {replyLabel}
+            </Text>
+          </Touchable>
+          <CategoryBadge category={post.category} />
+        </Row>
+      </Card>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  footer: { marginTop: -SPACING.xs },
+  replies: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,50 @@
+import type { MentionText } from '../../../domain/mention';
+import { POST_LIMITS, replyInputSchema } from '../../../domain/post';
+import { ComposerBar } from '../../components/forms/ComposerBar';
+import { Notice } from '../../components/Notice';
+import { OFFLINE_MESSAGE } from '../../errorMessages';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useForm } from '../../hooks/useForm';
+import { useMemberServices } from '../../providers/contexts';
+import { useMentionInput } from './mentions/useMentionInput';
+
+const INITIAL_VALUES: MentionText = { text: '', mentions: [] };
+
+interface ReplyComposerProps {
+  postId: string;
+  onSent(replyId: string): void;
+}
+
+export function ReplyComposer({ postId, onSent }: ReplyComposerProps) {
+  const { community } = useMemberServices();
+  const isOffline = useIsOffline();
+  const form = useForm<MentionText, MentionText>({
+    draftKey: `thread:${postId}`,
+    initialValues: INITIAL_VALUES,
+    schema: replyInputSchema,
+    onSubmit: (input, replyId) => community.publishReply(replyId, postId, input),
+    onSuccess: (_input, replyId) => {
+      form.resetForm();
+      onSent(replyId);
+    },
+  });
+  const { inputProps, suggestions } = useMentionInput(form);
+  const fieldProps = form.getFieldProps('text');
+  const failure = form.submitError === OFFLINE_MESSAGE ? null : form.submitError;
+
+  return (
+    <>
+      {suggestions}
+      {isOffline && <Notice tone="warning" icon="cloud-off" message={OFFLINE_MESSAGE} />}
+      <ComposerBar
+        {...fieldProps}
+        {...inputProps}
+        label="Write a reply"
+        lengthLimit={POST_LIMITS.maxReplyLength}
+        error={fieldProps.error ?? failure}
+        isSending={form.isSubmitting}
+        onSend={form.submitForm}
+      />
+    </>
+  );
+}
