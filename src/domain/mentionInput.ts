@@ -1,7 +1,6 @@
 import { ACCOUNT_LIMITS } from './account';
 import { shiftMention, type Mention, type MentionText } from './mention';
 
-
 // An "@" after one of these belongs to an e-mail address.
 const ADDRESS_CHARACTER_PATTERN = /[\w\u00c0-\u024f]/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;

@@ -15,6 +15,8 @@ import { findAudienceIds } from '../notifications/recipients';
 
 /** Bounds the queries for a text that is full of "@". */
 const MAX_NAME_LOOKUP_COUNT = 20;
+/** The most values that a Firestore `in` filter takes. */
+const MAX_CANDIDATE_COUNT = 30;
 
 /** Matches the longest name that follows the "@" at `start`, unless two residents share it. */
 async function findTypedMention(
@@ -23,7 +25,7 @@ async function findTypedMention(
   text: string,
   start: number,
 ): Promise<Mention | null> {
-  const names = listCandidateNames(text, start);
+  const names = listCandidateNames(text, start).slice(-MAX_CANDIDATE_COUNT);
   if (names.length === 0) {
     return null;
   }

@@ -5,8 +5,6 @@ import { EditReplyScreen } from './EditReplyScreen';
 import { NewPostScreen } from './NewPostScreen';
 import { PostDetailScreen } from './PostDetailScreen';
 
-
-
 export type CommunityRoutes = {
   PostDetail: { postId: string };
   NewPost: { category: Category };
