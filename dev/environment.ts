@@ -1,4 +1,6 @@
 export const DEMO_PROJECT_ID = 'demo-towerhall';
+/** A second emulated project, in which no trigger runs. */
+export const HANDLER_PROJECT_ID = 'demo-towerhall-handlers';
 export const DEMO_COMPLEX_ID = 'harbor-view';
 
 const BASE_PORTS = {

@@ -1,4 +1,5 @@
-import { readRow, readRows } from '../../functions/src/core/documents';
+import { isDeepStrictEqual } from 'node:util';
+import { readRow, toRow } from '../../functions/src/core/documents';
 import { firestore } from './server';
 
 /** Returns the document with its id and with times in milliseconds, as handlers receive it. */
@@ -7,12 +8,14 @@ export function readDocument(path) {
 }
 
 /** Returns the documents whose fields equal `filters`. */
-export function findDocuments(collectionName, filters) {
-  const query = Object.entries(filters).reduce(
-    (filtered, [name, value]) => filtered.where(name, '==', value),
-    firestore.collection(collectionName),
-  );
-  return readRows(query);
+export async function findDocuments(collectionName, filters) {
+  // Only the first filter is sent, so that tests add nothing to the composite index check.
+  const [firstFilter, ...otherFilters] = Object.entries(filters);
+  const collection = firestore.collection(collectionName);
+  const query = firstFilter ? collection.where(firstFilter[0], '==', firstFilter[1]) : collection;
+  const isMatch = document =>
+    otherFilters.every(([name, value]) => isDeepStrictEqual(document.get(name), value));
+  return (await query.get()).docs.filter(isMatch).map(toRow);
 }
 
 export async function writeDocument(path, data) {
