@@ -19,6 +19,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   'auth/weak-password': 'Choose a longer password.',
   'auth/wrong-password': WRONG_CREDENTIALS_MESSAGE,
   'deadline-exceeded': 'This is taking too long. Check your connection and try again.',
+  // A callable reports a dropped connection and an uncaught exception alike.
+  internal: "That didn't go through. Check your connection and try again.",
   'invalid-argument': "That couldn't be saved. Check what you entered and try again.",
   'not-found': 'This is no longer available.',
   'permission-denied': "That isn't possible any more. It may have changed or been removed.",

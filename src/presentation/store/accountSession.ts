@@ -1,5 +1,6 @@
 import type { UserStorage } from '../../data/storage/userStorage';
 import type { Services } from '../../infrastructure/services/createServices';
+import { createAccountDeletionStore } from './accountDeletion.store';
 import type { ConnectionStore } from './connection.store';
 import { createLiveRegistry } from './live/liveRegistry';
 
@@ -24,6 +25,7 @@ export function createAccountSession(
     ...queries,
     userId,
     storage,
+    deletion: createAccountDeletionStore(services.accountDeletion, cache),
     refresh: (): void => Object.values(queries).forEach(query => query.refresh()),
     dispose: live.dispose,
   };
