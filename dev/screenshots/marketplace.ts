@@ -1,3 +1,66 @@
+import { TEST_LOGINS } from '../testLogins';
 import type { Scene } from './scene';
 
-export const marketplaceScenes: Scene[] = [];
+export const marketplaceScenes: Scene[] = [
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await phone.press('Marketplace', 'tab');
+      await phone.waitForText('Film camera');
+      await capture('grid');
+      await phone.press(/^Film camera/);
+      await phone.getControl(/^Call/).waitFor();
+      await capture('detail');
+      await phone.press('Back');
+      await phone.press(/^Electric guitar/);
+      await capture('detail-trade');
+      await phone.press('Back');
+      await phone.fill('Search listings', 'digital piano');
+      await phone.getControl(/^Film camera/).waitFor({ state: 'hidden' });
+      await capture('search');
+      await phone.press(/^Concert-grade/);
+      await capture('detail-long');
+      await phone.press('Back');
+      await phone.fill('Search listings', 'kayak');
+      await phone.waitForText('No results');
+      await capture('no-results');
+      await phone.press('Show all listings');
+      await phone.press('Mine', 'radio');
+      await phone.waitForText('Roller skates');
+      await capture('mine');
+      await phone.press(/^Roller skates/);
+      await capture('own-sold');
+      await phone.press('Back');
+      await phone.press(/^Two-seat sofa/);
+      await capture('own-open');
+      await phone.press('Options');
+      await phone.press('Withdraw listing');
+      await capture('withdraw');
+      await phone.press('Cancel');
+      await phone.press('Options');
+      await phone.press('Edit listing');
+      await capture('edit');
+    },
+  },
+  {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      await phone.press('Marketplace', 'tab');
+      await phone.press('Mine', 'radio');
+      await phone.waitForText("You haven't listed anything");
+      await capture('empty');
+      await phone.press('List an item');
+      await phone.press('Publish listing');
+      await capture('form-errors');
+      await phone.addPhoto('chair');
+      await phone.addPhoto('wood');
+      await phone.fill('Title', 'Oak dining chair');
+      await phone.fill('Price', '1200.5');
+      await phone.getControl('Remove photo 2').waitFor();
+      await capture('form');
+      await phone.press('Trade', 'radio');
+      await phone.setOffline(true);
+      await capture('form-offline');
+    },
+  },
+];

@@ -26,6 +26,8 @@ export const LISTING_STATUS_BADGES: Record<ListingStatus, BadgeProps> = {
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
+export const UNAVAILABLE_MESSAGE = 'This listing has been taken down.';
+
 /** Formats as "$85", "Trade" or "Free". */
 export function formatListingTerms({ type, priceMinor, currency }: Listing): string {
   return priceMinor === null ? LISTING_TYPE_LABELS[type] : formatPrice(priceMinor, currency);

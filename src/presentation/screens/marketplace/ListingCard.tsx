@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Listing } from '../../../domain/listing';
+import { joinDetails } from '../../../domain/text';
+import { formatAge } from '../../../domain/time';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Photo } from '../../components/photos/Photo';
+import { Column, Row } from '../../components/Stack';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
+import { useResident } from '../../hooks/useResident';
+import { useColors } from '../../hooks/useTheme';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { getHiddenBadge } from './item/getHiddenBadge';
+import { formatListingTerms, LISTING_STATUS_BADGES } from './listingDisplay';
+
+interface ListingCardProps {
+  listing: Listing;
+  hasStatusBadge: boolean;
+}
+
+export const ListingCard = memo(function ListingCardView(props: ListingCardProps) {
+  const { listing, hasStatusBadge } = props;
+  const { navigate } = useNavigation();
+  const colors = useColors();
+  const { towerName } = useResident(listing.sellerId);
+  const byline = joinDetails(towerName, formatAge(listing.createdAt, useTimeContext()));
+  const terms = formatListingTerms(listing);
+  const badge =
+    hasStatusBadge && (getHiddenBadge(listing) ?? LISTING_STATUS_BADGES[listing.status]);
+  return (
+    <Card
+      isFlush
+      label={joinDetails(listing.title, terms, badge && badge.label, byline)}
+      onPress={() => navigate('ListingDetail', { listingId: listing.id })}
+      style={styles.card}
+    >
+      <Photo uri={listing.photoUrls[0] ?? ''} size="thumbnail" style={styles.cover} />
+      {badge && (
+        <Row style={styles.badge}>
+          <Badge {...badge} />
+        </Row>
+      )}
+      <Column style={styles.content}>
+        <Text variant="subheading" color={colors.primary}>
+          {terms}
+        </Text>
+        <Text numberOfLines={2} style={styles.title}>
+          {listing.title}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {byline}
+        </Text>
+      </Column>
+    </Card>
+  );
+});
+
+function ListingCardSkeleton() {
+  return (
+    <Card isFlush style={styles.skeletonCard}>
+      <View style={[styles.cover, { backgroundColor: useColors().divider }]} />
+      <Column gap="sm" style={styles.content}>
+        <SkeletonBlock width="35%" height={16} />
+        <SkeletonBlock width="85%" />
+        <SkeletonBlock width="60%" height={10} />
+      </Column>
+    </Card>
+  );
+}
+
+export function ListingGridSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map(rowIndex => (
+        <Row key={rowIndex} gap="md">
+          <ListingCardSkeleton />
+          <ListingCardSkeleton />
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  skeletonCard: { flex: 1 },
+  cover: { aspectRatio: 8 / 7 },
+  badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
+  content: { flexGrow: 1, padding: SPACING.md },
+  title: { flexGrow: 1 },
+});

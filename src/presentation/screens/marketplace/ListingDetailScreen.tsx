@@ -1,0 +1,105 @@
+import { isListingActive, type Listing, type ListingStatus } from '../../../domain/listing';
+import { formatAge } from '../../../domain/time';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { Column, Row } from '../../components/Stack';
+import { DocumentFallback } from '../../components/states/DocumentFallback';
+import { Text } from '../../components/Text';
+import { useMember } from '../../hooks/useAccount';
+import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { useColors } from '../../hooks/useTheme';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { useViewedTarget } from '../../hooks/useViewedTarget';
+import { useRouteParams } from '../../navigation/types';
+import { useMemberServices } from '../../providers/contexts';
+import { ContactButton } from './item/ContactButton';
+import { ItemScreen } from './item/ItemScreen';
+import { OwnerCard } from './item/OwnerCard';
+import {
+  CONDITION_LABELS,
+  formatListingTerms,
+  LISTING_STATUS_BADGES,
+  UNAVAILABLE_MESSAGE,
+} from './listingDisplay';
+import { SellerButtons } from './SellerButtons';
+import { useSellerActions } from './useSellerActions';
+
+const TITLE = 'Listing';
+const SAFETY_ADVICE = 'Meet in a common area such as the lobby. No payments go through this app.';
+
+const STATUS_MESSAGES: Record<ListingStatus, string | null> = {
+  open: null,
+  reserved: 'Reserved for now. You can still ask to be next in line.',
+  sold: 'This item has been sold.',
+  withdrawn: 'The seller has withdrawn this listing.',
+};
+
+function ListingSummary({ listing }: { listing: Listing }) {
+  return (
+    <Column gap="xs">
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Text variant="display" color={useColors().primary}>
+          {formatListingTerms(listing)}
+        </Text>
+        <Row gap="sm" isWrapping>
+          {!listing.hidden && <Badge {...LISTING_STATUS_BADGES[listing.status]} />}
+          <Badge label={CONDITION_LABELS[listing.condition]} tone="neutral" />
+        </Row>
+      </Row>
+      <Text role="heading" variant="heading" selectable>
+        {listing.title}
+      </Text>
+      {listing.description !== '' && (
+        <Text isSecondary selectable>
+          {listing.description}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function ListingDetail({ listing }: { listing: Listing }) {
+  const { id, sellerId, tradeWish } = listing;
+  const isSeller = useMember().userId === sellerId;
+  const isActive = isListingActive(listing);
+  const age = formatAge(listing.createdAt, useTimeContext());
+  const statusMessage = isSeller ? null : STATUS_MESSAGES[listing.status];
+
+  const sellerFooter = !listing.isRemoved && <SellerButtons listing={listing} />;
+  const neighborFooter = isActive && (
+    <ContactButton label="Message seller" subjectType="listing" subjectId={id} ownerId={sellerId} />
+  );
+  return (
+    <ItemScreen
+      title={TITLE}
+      item={listing}
+      targetType="listing"
+      ownerId={sellerId}
+      ownerActions={useSellerActions(listing)}
+      footer={isSeller ? sellerFooter : neighborFooter}
+    >
+      <ListingSummary listing={listing} />
+      {statusMessage && <Notice tone={isActive ? 'warning' : 'neutral'} message={statusMessage} />}
+      {tradeWish && (
+        <Section>
+          <ListRow icon="swap-horiz" title={tradeWish} subtitle="Wanted in return" />
+        </Section>
+      )}
+      <OwnerCard ownerId={sellerId} detail={age} />
+      {isActive && <Notice icon="shield" message={SAFETY_ADVICE} />}
+    </ItemScreen>
+  );
+}
+
+export function ListingDetailScreen() {
+  const { listingId } = useRouteParams<'ListingDetail'>();
+  const document = useLiveDocument(useMemberServices().marketplace.watchListing(listingId));
+  useViewedTarget(listingId);
+  return document.row ? (
+    <ListingDetail listing={document.row} />
+  ) : (
+    <DocumentFallback title={TITLE} document={document} unavailableMessage={UNAVAILABLE_MESSAGE} />
+  );
+}

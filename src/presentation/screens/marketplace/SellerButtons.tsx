@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { NEXT_LISTING_STATUSES, type Listing, type ListingStatus } from '../../../domain/listing';
+import { Button, type ButtonProps } from '../../components/Button';
+import { Row } from '../../components/Stack';
+import { useRequest } from '../../hooks/useRequest';
+import { useToast } from '../../hooks/useToast';
+import { useMemberServices } from '../../providers/contexts';
+
+interface StatusButton extends Pick<ButtonProps, 'label' | 'variant'> {
+  status: ListingStatus;
+  successMessage: string;
+}
+
+/** Withdrawing is in the header's menu. */
+const STATUS_BUTTONS: StatusButton[] = [
+  { status: 'reserved', label: 'Reserve', variant: 'tonal', successMessage: 'Marked as reserved' },
+  { status: 'open', label: 'Reopen', variant: 'tonal', successMessage: 'Back in the Marketplace' },
+  { status: 'sold', label: 'Mark as sold', variant: 'primary', successMessage: 'Marked as sold' },
+];
+
+export function SellerButtons({ listing }: { listing: Listing }) {
+  const { marketplace } = useMemberServices();
+  const { runRequest, isRunning } = useRequest();
+  const showToast = useToast();
+  const nextStatuses = NEXT_LISTING_STATUSES[listing.status];
+
+  async function changeStatus({ status, successMessage }: StatusButton): Promise<void> {
+    if (await runRequest(() => marketplace.setListingStatus(listing.id, status))) {
+      showToast(successMessage);
+    }
+  }
+
+  return (
+    <Row gap="sm" align="stretch">
+      {STATUS_BUTTONS.filter(button => nextStatuses.includes(button.status)).map(button => (
+        <Button
+          key={button.status}
+          label={button.label}
+          variant={button.variant}
+          isDisabled={isRunning}
+          onPress={() => changeStatus(button)}
+          style={styles.button}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

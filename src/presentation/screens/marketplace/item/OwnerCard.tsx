@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { formatPhoneNumber } from '../../../../domain/phoneNumber';
+import { Badge } from '../../../components/Badge';
+import { ListRow } from '../../../components/ListRow';
+import { ResidentLine } from '../../../components/ResidentLine';
+import { Section } from '../../../components/Section';
+import { Row } from '../../../components/Stack';
+import { SPACING } from '../../../constants/layout';
+import { useComplex } from '../../../hooks/useAccount';
+import { useCallPhone } from '../../../hooks/useCallPhone';
+import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useMemberServices } from '../../../providers/contexts';
+
+interface OwnerCardProps {
+  ownerId: string;
+  /** Follows the tower, such as "8 min ago". */
+  detail: string;
+}
+
+export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
+  const { countryCode } = useComplex();
+  const callPhone = useCallPhone();
+  // Live, so that the phone number disappears as soon as its owner stops showing it.
+  const { row: profile } = useLiveDocument(useMemberServices().residents.watchProfile(ownerId));
+  const phone = profile?.phone;
+  return (
+    <Section>
+      <Row gap="sm" justify="space-between" isWrapping style={styles.owner}>
+        <ResidentLine userId={ownerId} detail={detail} />
+        {profile?.role === 'resident' && <Badge label="Verified" tone="success" icon="verified" />}
+      </Row>
+      {phone && (
+        <ListRow
+          icon="call"
+          title={`Call ${formatPhoneNumber(phone, countryCode)}`}
+          onPress={() => callPhone(phone)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ owner: { paddingVertical: SPACING.lg } });
