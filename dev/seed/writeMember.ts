@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildResidentProfile } from '../../functions/src/membership/syncMember';
-import type { Membership } from '../../src/domain/membership';
+import { buildQueryFields, type Membership } from '../../src/domain/membership';
 import { DAY_MS } from '../../src/domain/time';
 
 export type MemberFields = Pick<
@@ -28,7 +28,13 @@ export function buildMemberDocuments(fields: MemberFields): Record<string, objec
   const approvedAt = isApproved ? submittedAt : null;
   return {
     [`users/${userId}`]: user,
-    [`memberships/${userId}`]: { ...membership, submittedAt, approvedAt, updatedAt: submittedAt },
+    [`memberships/${userId}`]: {
+      ...membership,
+      ...buildQueryFields(membership),
+      submittedAt,
+      approvedAt,
+      updatedAt: submittedAt,
+    },
     ...(isApproved && { [`residentProfiles/${userId}`]: buildResidentProfile(membership, user) }),
   };
 }

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { User } from '../../../src/domain/account';
 import { getErrorCode } from '../../../src/domain/errors';
-import type { Membership } from '../../../src/domain/membership';
+import { buildQueryFields, type Membership } from '../../../src/domain/membership';
 import { buildSearchTokens } from '../../../src/domain/search';
 import { deleteMatchingDocuments } from '../core/bulkWrites';
 import type { ServerContext } from '../core/context';
@@ -34,8 +35,10 @@ function syncDocuments({ firestore }: ServerContext, userId: string): Promise<Me
     }
     if (user && membership) {
       const { displayName, phone } = user;
-      if (displayName !== membership.displayName || phone !== membership.phone) {
-        transaction.update(membershipReference, { displayName, phone });
+      const derived = { displayName, phone, ...buildQueryFields({ ...membership, displayName }) };
+      // The update fires this trigger again, which then finds nothing to change.
+      if (!isDeepStrictEqual(membership, { ...membership, ...derived })) {
+        transaction.update(membershipReference, derived);
       }
     }
     return membership;
@@ -61,7 +64,7 @@ async function setClaims(
   }
 }
 
-/** Derives the public profile and the claims from the current documents, not from the event. */
+/** Derives the profile, query fields and claims from the current documents, not from the event. */
 export async function syncMember(
   context: ServerContext,
   { id: userId }: { id: string },

@@ -1,1 +1,6 @@
-export {};
+import { BULK_OPTIONS, defineCallable } from '../core/wiring';
+import { handlePruneRoster } from './pruneRoster';
+import { handleSaveRosterEntries } from './saveRosterEntries';
+
+export const saveRosterEntries = defineCallable(handleSaveRosterEntries);
+export const pruneRoster = defineCallable(handlePruneRoster, BULK_OPTIONS);

@@ -1,31 +1,100 @@
-import { orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import { callFunction } from '../../data/callFunction';
 import { memberships } from '../../data/collections/accounts';
+import { auditLog } from '../../data/collections/management';
+import { createDocumentSource } from '../../data/live/documentSource';
 import { createListSource } from '../../data/live/listSource';
-import type { ListSource } from '../../domain/interfaces/LiveSource';
-import type { Membership, MembershipReview } from '../../domain/membership';
+import { splitIntoChunks } from '../../domain/arrays';
+import type { AuditEntry } from '../../domain/audit';
+import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSource';
+import type { Membership, MembershipReview, MembershipUpdate, Role } from '../../domain/membership';
+import {
+  VERIFICATION_LIMITS,
+  type ApplicantChecks,
+  type Application,
+} from '../../domain/verification';
 import type { MemberDependencies } from '../dependencies';
 
+// One more than a badge can display, so that the first page also supplies the badge's count.
 const APPLICANT_PAGE_SIZE = 100;
 
+export type MemberFilter =
+  | { status: 'approved' | 'removed' }
+  | { status: 'approved'; role: Role }
+  | { status: 'approved'; towerId: string };
+
 export function createMembersService({ client, complexId }: MemberDependencies) {
+  const inComplex = where('complexId', '==', complexId);
+
+  function watchMemberships(
+    filter: MemberFilter | { status: 'pending' },
+    searchToken: string | null,
+    order: QueryConstraint,
+    pageSize?: number,
+  ): ListSource<Membership> {
+    return createListSource({
+      collection: memberships,
+      key: JSON.stringify({ ...filter, searchToken }),
+      query: query(
+        memberships.getReference(client),
+        inComplex,
+        ...Object.entries(filter).map(([name, value]) => where(name, '==', value)),
+        ...(searchToken ? [where('searchTokens', 'array-contains', searchToken)] : []),
+        order,
+      ),
+      pageSize,
+    });
+  }
+
   return {
-    watchApplicants(): ListSource<Membership> {
+    watchApplicants(searchToken: string | null = null): ListSource<Membership> {
+      const order = orderBy('submittedAt', 'desc');
+      return watchMemberships({ status: 'pending' }, searchToken, order, APPLICANT_PAGE_SIZE);
+    },
+
+    watchMembers(filter: MemberFilter, searchToken: string | null): ListSource<Membership> {
+      return watchMemberships(filter, searchToken, orderBy('sortName'));
+    },
+
+    watchMember(userId: string): DocumentSource<Membership> {
+      return createDocumentSource(client, memberships, userId);
+    },
+
+    watchAuditLog(): ListSource<AuditEntry> {
       return createListSource({
-        collection: memberships,
-        key: 'pending',
-        query: query(
-          memberships.getReference(client),
-          where('complexId', '==', complexId),
-          where('status', '==', 'pending'),
-          orderBy('submittedAt', 'desc'),
-        ),
-        pageSize: APPLICANT_PAGE_SIZE,
+        collection: auditLog,
+        key: 'all',
+        query: query(auditLog.getReference(client), inComplex, orderBy('createdAt', 'desc')),
       });
+    },
+
+    checkApplicants(): Promise<ApplicantChecks> {
+      return callFunction(client, 'checkApplicants', {});
     },
 
     reviewMembership(review: MembershipReview): Promise<void> {
       return callFunction(client, 'reviewMembership', review);
+    },
+
+    /** Returns how many were approved. After a failure, the chunks before it stay approved. */
+    async approveApplicants(
+      applications: Application[],
+      onProgress: (doneCount: number) => void,
+    ): Promise<number> {
+      let doneCount = 0;
+      let approvedCount = 0;
+      for (const chunk of splitIntoChunks(applications, VERIFICATION_LIMITS.approvalChunkSize)) {
+        approvedCount += await callFunction<number>(client, 'approveApplicants', {
+          applications: chunk.map(({ userId, towerId, unit }) => ({ userId, towerId, unit })),
+        });
+        doneCount += chunk.length;
+        onProgress(doneCount);
+      }
+      return approvedCount;
+    },
+
+    updateMembership(update: MembershipUpdate): Promise<void> {
+      return callFunction(client, 'updateMembership', update);
     },
   };
 }

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../domain/text';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
-import { formatBadgeCount } from '../../components/IconButton';
+import { formatBadgeCount, IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useRouteParams } from '../../navigation/types';
@@ -17,10 +18,14 @@ function formatSegmentLabel(title: string, count: number): string {
 }
 
 export function ManagementScreen() {
+  const { navigate } = useNavigation();
   const [section, setSection] = useState(useRouteParams<'Management'>().section);
   const { applicantCount, reportCount } = useWaitingCounts();
+  const membersButton = (
+    <IconButton icon="people" label="Members" onPress={() => navigate('Members')} />
+  );
   return (
-    <Screen header={<Header title="Management" />}>
+    <Screen header={<Header title="Management" trailing={membersButton} />}>
       <View style={styles.segments}>
         <SegmentedControl
           options={[

@@ -1,26 +1,37 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet } from 'react-native';
 import type { Membership } from '../../../../domain/membership';
-import { joinDetails } from '../../../../domain/text';
 import { formatAge } from '../../../../domain/time';
-import { Avatar } from '../../../components/Avatar';
+import type { ApplicantCheck } from '../../../../domain/verification';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useTowerName } from '../../../hooks/useAccount';
 import { useRequest } from '../../../hooks/useRequest';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useToast } from '../../../hooks/useToast';
 import { useMemberServices } from '../../../providers/contexts';
 import { useSheet } from '../../../providers/SheetProvider';
+import { PersonSummary } from '../PersonSummary';
 import { ReasonForm } from '../ReasonForm';
+import { ApplicantNotes } from './ApplicantNotes';
+import { useApplicantNotes } from './useApplicantNotes';
 
-export function ApplicantCard({ applicant }: { applicant: Membership }) {
-  const { userId, displayName, email, towerId, unit } = applicant;
+interface ApplicantCardProps {
+  applicant: Membership;
+  check: ApplicantCheck | undefined;
+}
+
+export const ApplicantCard = memo(function ApplicantCardView({
+  applicant,
+  check,
+}: ApplicantCardProps) {
+  const { userId, displayName } = applicant;
   const { members } = useMemberServices();
   const { openSheet } = useSheet();
   const showToast = useToast();
-  const towerName = useTowerName()(towerId);
+  const notes = useApplicantNotes(check);
   const age = formatAge(applicant.submittedAt, useTimeContext());
   const { runRequest, isRunning } = useRequest();
 
@@ -44,19 +55,15 @@ export function ApplicantCard({ applicant }: { applicant: Membership }) {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Avatar name={displayName} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{displayName}</Text>
-          <Text>{joinDetails(towerName, `Unit ${unit}`)}</Text>
+      <PersonSummary
+        person={applicant}
+        trailing={
           <Text variant="caption" isSecondary>
-            {email}
+            {age}
           </Text>
-        </Column>
-        <Text variant="caption" isSecondary>
-          {age}
-        </Text>
-      </Row>
+        }
+      />
+      <ApplicantNotes notes={notes} />
       <Row gap="sm">
         <Button
           label="Reject"
@@ -79,6 +86,6 @@ export function ApplicantCard({ applicant }: { applicant: Membership }) {
       </Row>
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,20 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { LiveList } from '../../../components/states/LiveList';
-import { useLiveList } from '../../../hooks/useLiveList';
-import { useMemberServices } from '../../../providers/contexts';
+import { GUTTER, SPACING } from '../../../constants/layout';
+import { ProgressBar } from '../ProgressBar';
+import { SearchBar } from '../SearchBar';
 import { ApplicantCard } from './ApplicantCard';
+import { RosterMatchCard } from './RosterMatchCard';
+import { useApplicants } from './useApplicants';
+import { useBulkApproval } from './useBulkApproval';
 
 export function ApplicantQueue() {
-  const list = useLiveList(useMemberServices().members.watchApplicants());
-  return (
-    <LiveList
-      list={list}
-      empty={{
-        icon: 'how-to-reg',
-        tone: 'success',
-        title: 'Nobody is waiting',
-        message: 'Residents who ask to join will appear here.',
-      }}
-      renderRow={applicant => <ApplicantCard key={applicant.id} applicant={applicant} />}
+  const { navigate } = useNavigation();
+  const [query, setQuery] = useState('');
+  const { progress, confirmApproval } = useBulkApproval();
+  const applicants = useApplicants(query, progress !== null);
+  const { list, hasApplicants, getCheck } = applicants;
+  const showsMatches = hasApplicants && query === '' && !progress;
+
+  const selectButton = (
+    <Button
+      label="Select"
+      accessibilityLabel="Select applicants"
+      variant="text"
+      isDisabled={progress !== null}
+      onPress={() => navigate('SelectApplicants', { query })}
     />
   );
+  return (
+    <>
+      {(hasApplicants || query !== '') && (
+        <SearchBar
+          label="Search applicants"
+          value={query}
+          onChangeText={setQuery}
+          trailing={selectButton}
+        />
+      )}
+      {progress && (
+        <Card style={styles.progress}>
+          <ProgressBar label="Approving" {...progress} />
+        </Card>
+      )}
+      <LiveList
+        list={list}
+        topPadding={SPACING.sm}
+        header={
+          showsMatches && <RosterMatchCard applicants={applicants} onApprove={confirmApproval} />
+        }
+        empty={applicants.emptyState}
+        renderRow={applicant => (
+          <ApplicantCard key={applicant.id} applicant={applicant} check={getCheck(applicant)} />
+        )}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginHorizontal: GUTTER, marginTop: SPACING.sm, marginBottom: SPACING.xs },
+});

@@ -1,0 +1,5 @@
+    // Roster
+
+    match /roster/{entryId} {
+      allow read: if isManager(resource.data.complexId);
+    }

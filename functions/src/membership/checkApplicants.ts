@@ -1,0 +1,88 @@
+import type { Query } from 'firebase-admin/firestore';
+import { splitIntoChunks } from '../../../src/domain/arrays';
+import type { AuditEntry } from '../../../src/domain/audit';
+import { getResidenceKey, type Membership } from '../../../src/domain/membership';
+import type { RosterEntry } from '../../../src/domain/roster';
+import {
+  getRosterStatus,
+  VERIFICATION_LIMITS,
+  type ApplicantCheck,
+  type ApplicantChecks,
+} from '../../../src/domain/verification';
+import { requireManager } from '../core/authorization';
+import type { CallRequest, ServerContext } from '../core/context';
+import { readRows } from '../core/documents';
+
+/** The limit of Firestore's `in` filter. Auth's lookup accepts more. */
+const CHUNK_SIZE = 30;
+
+function queryComplex({ firestore }: ServerContext, complexId: string, name: string): Query {
+  return firestore.collection(name).where('complexId', '==', complexId);
+}
+
+async function checkChunk(
+  context: ServerContext,
+  complexId: string,
+  applicants: Membership[],
+): Promise<ApplicantCheck[]> {
+  const userIds = applicants.map(applicant => applicant.userId);
+  const emails = applicants.map(applicant => applicant.email.toLowerCase());
+  const [accounts, entries, occupants, removals] = await Promise.all([
+    context.auth.getUsers(userIds.map(uid => ({ uid }))),
+    readRows<RosterEntry>(queryComplex(context, complexId, 'roster').where('email', 'in', emails)),
+    readRows<Membership>(
+      queryComplex(context, complexId, 'memberships')
+        .where('status', '==', 'approved')
+        .where('residenceKey', 'in', applicants.map(getResidenceKey)),
+    ),
+    readRows<AuditEntry>(
+      queryComplex(context, complexId, 'auditLog')
+        .where('action', '==', 'memberRemoved')
+        .where('subjectUserId', 'in', userIds),
+    ),
+  ]);
+  const occupantKeys = occupants.map(getResidenceKey);
+
+  return applicants.map(applicant => {
+    const { userId, towerId, unit } = applicant;
+    const email = applicant.email.toLowerCase();
+    const residenceKey = getResidenceKey(applicant);
+    // The address in Auth can have changed since the application.
+    const isEmailVerified = accounts.users.some(
+      account =>
+        account.uid === userId && account.emailVerified && account.email?.toLowerCase() === email,
+    );
+    const listedResidences = entries
+      .filter(entry => entry.email === email)
+      .map(entry => ({ towerId: entry.towerId, unit: entry.unit }));
+    return {
+      userId,
+      towerId,
+      unit,
+      listedResidences,
+      rosterStatus: getRosterStatus(applicant, listedResidences, isEmailVerified),
+      occupantCount: occupantKeys.filter(key => key === residenceKey).length,
+      wasRemoved: removals.some(removal => removal.subjectUserId === userId),
+    };
+  });
+}
+
+/** Computed on request, because Auth has no trigger for an e-mail that becomes verified. */
+export async function handleCheckApplicants(
+  context: ServerContext,
+  { userId }: CallRequest,
+): Promise<ApplicantChecks> {
+  const { complexId } = await requireManager(context, userId);
+  const [applicants, firstEntry] = await Promise.all([
+    readRows<Membership>(
+      queryComplex(context, complexId, 'memberships')
+        .where('status', '==', 'pending')
+        .orderBy('submittedAt', 'desc')
+        .limit(VERIFICATION_LIMITS.maxCheckedApplicantCount),
+    ),
+    queryComplex(context, complexId, 'roster').limit(1).get(),
+  ]);
+  const chunks = splitIntoChunks(applicants, CHUNK_SIZE);
+  const checks = await Promise.all(chunks.map(chunk => checkChunk(context, complexId, chunk)));
+  return { hasRoster: !firstEntry.empty, checks: checks.flat() };
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { formatCount } from '../../../../domain/text';
+import type { Application } from '../../../../domain/verification';
+import { Button } from '../../../components/Button';
+import { Header } from '../../../components/frame/Header';
+import { Screen } from '../../../components/frame/Screen';
+import { LiveList } from '../../../components/states/LiveList';
+import { SPACING } from '../../../constants/layout';
+import { useRouteParams } from '../../../navigation/types';
+import { ProgressBar } from '../ProgressBar';
+import { SearchBar } from '../SearchBar';
+import { ApplicantCheckbox } from './ApplicantCheckbox';
+import { useApplicants } from './useApplicants';
+import { useBulkApproval } from './useBulkApproval';
+
+function toggleApplication(selection: Application[], application: Application): Application[] {
+  const others = selection.filter(other => other.userId !== application.userId);
+  return others.length < selection.length ? others : [...selection, application];
+}
+
+export function SelectApplicantsScreen() {
+  const navigation = useNavigation();
+  const [query, setQuery] = useState(useRouteParams<'SelectApplicants'>().query);
+  const [selection, setSelection] = useState<Application[]>([]);
+  const { progress, confirmApproval } = useBulkApproval();
+  const { list, emptyState, checkResult, getCheck } = useApplicants(query, progress !== null);
+  const selectedIds = new Set(selection.map(application => application.userId));
+  // The checks name the applicants whose pages have not loaded.
+  const selectable = query === '' && list.hasMore ? (checkResult?.checks ?? []) : list.rows;
+
+  const toggleApplicant = useCallback((application: Application) => {
+    setSelection(current => toggleApplication(current, application));
+  }, []);
+
+  function closeScreen(): void {
+    // The manager can have left during a long approval.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const selectionButton =
+    selection.length > 0 ? (
+      <Button label="Deselect all" variant="text" onPress={() => setSelection([])} />
+    ) : (
+      <Button
+        label="Select all"
+        variant="text"
+        isDisabled={selectable.length === 0}
+        onPress={() => setSelection(selectable)}
+      />
+    );
+  const footer = progress ? (
+    <ProgressBar label="Approving" {...progress} />
+  ) : (
+    <Button
+      label={
+        selection.length > 0 ? `Approve ${formatCount(selection.length, 'applicant')}` : 'Approve'
+      }
+      icon="done-all"
+      isDisabled={selection.length === 0}
+      onPress={() => confirmApproval(selection, closeScreen)}
+    />
+  );
+  return (
+    <Screen header={<Header title="Select applicants" leading="close" />} footer={footer}>
+      <SearchBar label="Search" value={query} onChangeText={setQuery} trailing={selectionButton} />
+      <LiveList
+        list={list}
+        topPadding={SPACING.sm}
+        empty={emptyState}
+        renderRow={applicant => (
+          <ApplicantCheckbox
+            applicant={applicant}
+            check={getCheck(applicant)}
+            isSelected={selectedIds.has(applicant.userId)}
+            onToggle={toggleApplicant}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
