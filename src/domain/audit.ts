@@ -9,7 +9,9 @@ export const AUDIT_ACTIONS = [
   'managerAdded',
   'managerRemoved',
   'contentHidden',
+  'contentRestored',
   'reportsDismissed',
+  'conversationReportHandled',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { User } from '../../../src/domain/account';
 import { getErrorCode } from '../../../src/domain/errors';
 import { buildQueryFields, type Membership } from '../../../src/domain/membership';
+import { foldName } from '../../../src/domain/resident';
 import { buildSearchTokens } from '../../../src/domain/search';
 import { deleteMatchingDocuments } from '../core/bulkWrites';
 import type { ServerContext } from '../core/context';
@@ -17,6 +18,7 @@ export function buildResidentProfile(
     towerId: membership.towerId,
     role: membership.role,
     displayName: user.displayName,
+    foldedName: foldName(user.displayName),
     phone: user.showPhone ? user.phone : null,
     searchTokens: buildSearchTokens(user.displayName),
   };

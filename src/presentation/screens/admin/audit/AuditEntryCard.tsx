@@ -44,6 +44,16 @@ const ACTION_DISPLAYS: Record<AuditAction, ActionDisplay> = {
     tone: 'error',
     formatTitle: (name, content) => `Hid ${content} by ${name}`,
   },
+  contentRestored: {
+    icon: 'visibility',
+    tone: 'success',
+    formatTitle: (name, content) => `Restored ${content} by ${name}`,
+  },
+  conversationReportHandled: {
+    icon: 'forum',
+    tone: 'warning',
+    formatTitle: name => `Handled a report on messages from ${name}`,
+  },
   reportsDismissed: {
     icon: 'outlined-flag',
     tone: 'neutral',
@@ -56,7 +66,7 @@ const CONTENT_LABELS: Record<string, string> = {
   reply: 'a reply',
   listing: 'a listing',
   lostfound: 'a Lost & Found item',
-  message: 'a message',
+  conversation: 'messages',
 };
 
 /** Reads the membership: unlike the profile, it also names a rejected or removed person. */

@@ -24,6 +24,12 @@ export function RecordsSection() {
         subtitle="What each manager decided"
         onPress={() => navigate('AuditLog')}
       />
+      <ListRow
+        icon="support-agent"
+        title="Office card"
+        subtitle="Hours and phone numbers"
+        onPress={() => navigate('Office')}
+      />
     </Section>
   );
 }
