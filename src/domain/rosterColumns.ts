@@ -72,7 +72,7 @@ export function findHeaderProblem(header: RosterHeader): string | null {
 
 /** Removes invisible characters, and the `="0012"` and `'0012` forms that keep leading zeros. */
 function cleanCell(cell: string): string {
-  return collapseWhitespace(cell.replace(/[\u200b\u200e\u200f]/g, ''))
+  return collapseWhitespace(cell.replace(/\p{Cc}/gu, ' ').replace(/[\u200b\u200e\u200f]/g, ''))
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=\d)/, '')
     .normalize('NFC');

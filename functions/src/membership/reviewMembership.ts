@@ -18,7 +18,7 @@ function parseReview(data: unknown): MembershipReview {
   const { userId, decision } = parseInput(reviewSchema, data);
   return decision === 'approved'
     ? { userId, decision }
-    : { userId, decision, ...parseInput(reasonInputSchema, data) };
+    : { userId, decision: 'rejected', ...parseInput(reasonInputSchema, data) };
 }
 
 /** Writes the decision on a pending membership, and its audit entry. */
