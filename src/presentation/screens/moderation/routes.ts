@@ -1,7 +1,10 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { BlockedNeighborsScreen } from './BlockedNeighborsScreen';
 
 export type ModerationRoutes = {
   BlockedNeighbors: undefined;
 };
 
-export const moderationRoutes: RouteDefinition[] = [];
+export const moderationRoutes: RouteDefinition[] = [
+  { name: 'BlockedNeighbors', component: BlockedNeighborsScreen },
+];

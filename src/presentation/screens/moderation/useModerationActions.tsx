@@ -1,8 +1,18 @@
+import { useMemo } from 'react';
+import {
+  REPORT_TARGET_NOUNS,
+  type ContentReference,
+  type ReportTarget,
+} from '../../../domain/report';
 import type { SheetAction } from '../../components/sheets/ActionList';
+import { useToast } from '../../hooks/useToast';
+import { useMemberSession } from '../../providers/contexts';
+import { useSheet } from '../../providers/SheetProvider';
+import { getHideConfirmation } from './getHideConfirmation';
+import { ReportForm } from './ReportForm';
+import { useBlockAction } from './useBlockAction';
 
-export interface ModerationTarget {
-  targetType: 'post' | 'reply' | 'listing' | 'lostfound';
-  targetId: string;
+export interface ModerationTarget extends ContentReference {
   authorId: string;
   isHidden: boolean;
 }
@@ -17,9 +27,69 @@ interface ModerationActions {
 }
 
 export function useModerationActions(): ModerationActions {
-  return {
-    getContentActions: () => [],
-    getBlockAction: () => ({ label: 'Block', icon: 'block', onPress: () => {} }),
-    reportConversation: () => {},
-  };
+  const { member, services } = useMemberSession();
+  const { openSheet, confirmAction } = useSheet();
+  const showToast = useToast();
+  const getBlockAction = useBlockAction();
+
+  return useMemo(() => {
+    function openReportForm(target: ReportTarget): void {
+      const noun = REPORT_TARGET_NOUNS[target.targetType];
+      openSheet(`Report this ${noun}`, <ReportForm target={target} />);
+    }
+
+    function confirmHide(target: ContentReference): void {
+      confirmAction({
+        ...getHideConfirmation(target.targetType),
+        onConfirm: async () => {
+          await services.moderation.setContentHidden(target, true);
+          showToast('Hidden from neighbors');
+        },
+      });
+    }
+
+    function confirmRestore(target: ContentReference): void {
+      confirmAction({
+        title: `Restore this ${REPORT_TARGET_NOUNS[target.targetType]}?`,
+        message: 'Neighbors will see it again, and any open reports on it are dismissed.',
+        confirmLabel: 'Show again',
+        onConfirm: async () => {
+          await services.moderation.setContentHidden(target, false);
+          showToast('Visible to neighbors again');
+        },
+      });
+    }
+
+    function getContentActions({ authorId, isHidden, ...target }: ModerationTarget): SheetAction[] {
+      if (authorId === member.userId) {
+        return [];
+      }
+      const block = getBlockAction(authorId);
+      if (isHidden) {
+        return [
+          { label: 'Restore', icon: 'visibility', onPress: () => confirmRestore(target) },
+          block,
+        ];
+      }
+      const report: SheetAction = {
+        label: 'Report',
+        icon: 'outlined-flag',
+        onPress: () => openReportForm({ ...target, messageIds: [] }),
+      };
+      const hide: SheetAction = {
+        label: 'Hide',
+        icon: 'visibility-off',
+        isDestructive: true,
+        onPress: () => confirmHide(target),
+      };
+      return member.role === 'manager' ? [report, hide, block] : [report, block];
+    }
+
+    return {
+      getContentActions,
+      getBlockAction,
+      reportConversation: (targetId, messageIds) =>
+        openReportForm({ targetType: 'conversation', targetId, messageIds }),
+    };
+  }, [member, services, openSheet, confirmAction, showToast, getBlockAction]);
 }

@@ -1,3 +1,8 @@
+import { groupReports } from '../../../domain/report';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useMemberServices } from '../../providers/contexts';
+
 export function useReportedTargetCount(): number {
-  return 0;
+  const { rows } = useLiveList(useMemberServices().moderation.watchOpenReports());
+  return groupReports(rows).length;
 }

@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+import { REPORT_TARGET_NOUNS, type ReportSubject } from '../../../domain/report';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Stack';
+import { useResident } from '../../hooks/useResident';
+import { useToast } from '../../hooks/useToast';
+import { useMemberServices } from '../../providers/contexts';
+import { useSheet } from '../../providers/SheetProvider';
+import { getHideConfirmation } from './getHideConfirmation';
+
+const HANDLED_CONFIRMATION = {
+  title: 'Mark as handled?',
+  message:
+    'This closes the report, and you will no longer see its messages. Follow up with the resident first.',
+  confirmLabel: 'Mark as handled',
+};
+
+export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
+  const { targetType } = subject;
+  const { moderation } = useMemberServices();
+  const { confirmAction } = useSheet();
+  const showToast = useToast();
+  const { displayName } = useResident(subject.authorId);
+  const isConversation = targetType === 'conversation';
+  const description = `${displayName}'s ${REPORT_TARGET_NOUNS[targetType]}`;
+
+  function confirmDismissal(): void {
+    confirmAction({
+      title: 'Dismiss without action?',
+      message: isConversation
+        ? 'This closes the report, and you will no longer see its messages.'
+        : "Neighbors will be able to see it, and the same people can't report it again.",
+      confirmLabel: 'Dismiss reports',
+      onConfirm: async () => {
+        await moderation.resolveReport(subject, 'dismissed');
+        showToast('Reports dismissed');
+      },
+    });
+  }
+
+  function confirmEnforcement(): void {
+    confirmAction({
+      ...(isConversation ? HANDLED_CONFIRMATION : getHideConfirmation(targetType)),
+      onConfirm: async () => {
+        await moderation.resolveReport(subject, 'actioned');
+        showToast(isConversation ? 'Marked as handled' : 'Hidden from neighbors');
+      },
+    });
+  }
+
+  return (
+    <Row gap="sm">
+      <Button
+        label="Dismiss"
+        accessibilityLabel={`Dismiss reports on ${description}`}
+        variant="outline"
+        isCompact
+        onPress={confirmDismissal}
+        style={styles.button}
+      />
+      <Button
+        label={isConversation ? 'Handled' : 'Hide'}
+        accessibilityLabel={
+          isConversation ? `Mark ${description} as handled` : `Hide ${description}`
+        }
+        icon={isConversation ? 'check' : 'visibility-off'}
+        isCompact
+        onPress={confirmEnforcement}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
