@@ -144,17 +144,29 @@ describe('outbox', () => {
     expect(fixture.getRequestedIds()).toEqual([]);
   });
 
-  it.each(['{', '{"id":1}', '[null,{"id":"m0"}]'])('starts empty from the stored text %s', async json => {
-    const corruptFixture = await createOutboxFixture(new Map([['outbox', json]]));
+  it.each(['{', '{"id":1}', '[null,{"id":"m0"}]'])(
+    'starts empty from the stored text %s',
+    async json => {
+      const corruptFixture = await createOutboxFixture(new Map([['outbox', json]]));
 
-    expect(corruptFixture.getStatuses()).toEqual([]);
-  });
+      expect(corruptFixture.getStatuses()).toEqual([]);
+    },
+  );
 });
 
 describe('outbox, for any sequence of actions and faults', () => {
   const stepsArbitrary = fc.array(
     fc.record({
-      action: fc.constantFrom('queue', 'queue', 'answer', 'answer', 'retry', 'reconnect', 'deliver', 'restart'),
+      action: fc.constantFrom(
+        'queue',
+        'queue',
+        'answer',
+        'answer',
+        'retry',
+        'reconnect',
+        'deliver',
+        'restart',
+      ),
       conversationId: fc.constantFrom(...CONVERSATION_IDS),
       outcome: fc.constantFrom('acknowledged', 'unacknowledged', 'dropped', 'denied'),
     }),

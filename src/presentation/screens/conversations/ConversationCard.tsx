@@ -22,7 +22,10 @@ interface ConversationCardProps {
   isUnread: boolean;
 }
 
-function formatLastMessage({ lastSenderId, lastMessageText }: Conversation, userId: string): string {
+function formatLastMessage(
+  { lastSenderId, lastMessageText }: Conversation,
+  userId: string,
+): string {
   if (lastMessageText === null) {
     return 'No messages yet';
   }

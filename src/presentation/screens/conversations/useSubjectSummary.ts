@@ -43,7 +43,9 @@ export function useSubjectSummary(conversation: Conversation): SubjectSummary {
   const { subjectType, subjectId, subjectTitle } = conversation;
   const { marketplace, lostFound } = useMemberServices();
   const { row, status } = useLiveDocument<Listing | LostFoundItem>(
-    subjectType === 'listing' ? marketplace.watchListing(subjectId) : lostFound.watchItem(subjectId),
+    subjectType === 'listing'
+      ? marketplace.watchListing(subjectId)
+      : lostFound.watchItem(subjectId),
   );
   const { title, icon } = SUBJECT_DEFAULTS[subjectType];
   if (!row) {
