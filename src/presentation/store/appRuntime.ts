@@ -12,17 +12,11 @@ export function createAppRuntime(dependencies: Dependencies) {
   const session = createSessionStore(services, connection);
 
   function startRuntime(): Unsubscribe {
-    let wasConnected = true;
-    const stopNetworkMonitor = services.connection.onNetworkChange(isConnected => {
-      connection.getState().setNetworkConnected(isConnected);
-      if (isConnected && !wasConnected) {
-        services.connection.reconnectDatabase();
-      }
-      wasConnected = isConnected;
-    });
+    const { setNetworkConnected } = connection.getState();
+    const stopConnectionMonitor = services.connection.monitorConnection(setNetworkConnected);
     const stopSession = session.getState().startSession();
     return () => {
-      stopNetworkMonitor();
+      stopConnectionMonitor();
       stopSession();
     };
   }
