@@ -1,5 +1,7 @@
-import { TabScreen } from '../../navigation/TabScreen';
+import { useMember } from '../../hooks/useAccount';
+import { ManagerRequestList } from './list/ManagerRequestList';
+import { ResidentRequestList } from './list/ResidentRequestList';
 
 export function MaintenanceScreen() {
-  return <TabScreen>{null}</TabScreen>;
+  return useMember().isManager ? <ManagerRequestList /> : <ResidentRequestList />;
 }

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import isEqual from 'react-fast-compare';
+import { OPEN_REQUESTS } from '../../../../domain/maintenance';
+import { Button } from '../../../components/Button';
+import { Column, Row } from '../../../components/Stack';
+import type { EmptyStateProps } from '../../../components/states/EmptyState';
+import { LiveList } from '../../../components/states/LiveList';
+import { useLiveList } from '../../../hooks/useLiveList';
+import { TabScreen } from '../../../navigation/TabScreen';
+import { useMemberServices } from '../../../providers/contexts';
+import { KnownIssueSection } from '../knownIssues/KnownIssueSection';
+import { useAreaName } from '../useAreas';
+import { ManagerRequestCard } from './ManagerRequestCard';
+import { RequestFilterBar } from './RequestFilterBar';
+import { SelectionFooter } from './SelectionFooter';
+import { useRequestSelection } from './useRequestSelection';
+
+export function ManagerRequestList() {
+  const { navigate } = useNavigation();
+  const [filter, setFilter] = useState(OPEN_REQUESTS);
+  const source = useMemberServices().maintenance.watchRequests(filter);
+  const list = useLiveList(source);
+  const selection = useRequestSelection(list);
+  const getAreaName = useAreaName();
+  const isFiltered = !isEqual(filter, OPEN_REQUESTS);
+  const createAction = { label: 'New request', onPress: () => navigate('RequestForm') };
+
+  const noResults: EmptyStateProps = {
+    icon: 'filter-alt-off',
+    tone: 'neutral',
+    title: 'No requests match',
+    message: 'Try another status, tower or area.',
+    action: { label: 'Reset filters', onPress: () => setFilter(OPEN_REQUESTS) },
+  };
+  const noRequests: EmptyStateProps = {
+    icon: 'handyman',
+    title: 'No open requests',
+    message: "When a resident reports a problem, you'll see it here.",
+    action: { ...createAction, icon: 'add' },
+  };
+
+  const header = (
+    <Column gap="sm">
+      <Row gap="sm" isWrapping justify="space-between">
+        <Button
+          label="Insights"
+          icon="insights"
+          variant="text"
+          onPress={() => navigate('Insights')}
+        />
+        <Button
+          label="Select"
+          icon="checklist"
+          variant="text"
+          isDisabled={selection.isActive || list.rows.length === 0}
+          onPress={selection.startSelecting}
+        />
+      </Row>
+      {!isFiltered && <KnownIssueSection nextTitle={list.rows.length > 0 ? 'Requests' : null} />}
+    </Column>
+  );
+
+  return (
+    <TabScreen
+      floatingAction={list.isEmpty || selection.isActive ? undefined : createAction}
+      footer={selection.isActive && <SelectionFooter selection={selection} />}
+    >
+      <RequestFilterBar filter={filter} onChange={setFilter} />
+      <LiveList
+        key={source.key}
+        list={list}
+        topPadding={0}
+        header={header}
+        empty={isFiltered ? noResults : noRequests}
+        renderRow={request => (
+          <ManagerRequestCard
+            request={request}
+            areaName={getAreaName(request.areaId)}
+            selectionState={selection.getState(request)}
+            onToggle={selection.toggleRequest}
+          />
+        )}
+      />
+    </TabScreen>
+  );
+}
