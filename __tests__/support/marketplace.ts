@@ -1,6 +1,8 @@
 import { splitIntoChunks } from '../../src/domain/arrays';
 import { createId } from '../../src/domain/ids';
+import { LISTING_LIMITS } from '../../src/domain/listing';
 import { buildListingTokens } from '../../src/domain/listingSearch';
+import { MAX_PRICE_MINOR } from '../../src/domain/price';
 import { writeDocument } from './documents';
 import { firestore } from './server';
 
@@ -74,3 +76,47 @@ export function buildLostFoundItem({ complexId, userId }, overrides = {}) {
 export function seedLostFoundItem(poster, { id = createId(), ...overrides } = {}) {
   return writeDocument(`lostFoundItems/${id}`, buildLostFoundItem(poster, overrides));
 }
+
+function buildPhotoUrls(count) {
+  return Array.from({ length: count }, (_, index) => `fake://${index}`);
+}
+
+const { minTitleLength, maxTitleLength, maxDescriptionLength, maxTradeWishLength, maxPhotoCount } =
+  LISTING_LIMITS;
+const TRADE = { type: 'trade', priceMinor: null, tradeWish: 'A lamp' };
+const FREE = { type: 'free', priceMinor: null };
+
+/** Overrides of `buildListingFields` on which the rules and `publishListing` must agree. */
+export const VALID_LISTING_CASES = Object.entries({
+  'a price of zero': { priceMinor: 0 },
+  'the highest price': { priceMinor: MAX_PRICE_MINOR },
+  'a free item': FREE,
+  'the longest trade wish': { ...TRADE, tradeWish: 'a'.repeat(maxTradeWishLength) },
+  'the shortest title': { title: 'a'.repeat(minTitleLength) },
+  'the longest title, in emoji': { title: '🚲'.repeat(maxTitleLength / 2) },
+  'the longest description': { description: 'a'.repeat(maxDescriptionLength) },
+  'the most photos': { photoUrls: buildPhotoUrls(maxPhotoCount) },
+});
+
+export const INVALID_LISTING_CASES = Object.entries({
+  'a sale without a price': { priceMinor: null },
+  'a negative price': { priceMinor: -1 },
+  'a fractional price': { priceMinor: 19.99 },
+  'a price as text': { priceMinor: '1999' },
+  'a price over the limit': { priceMinor: MAX_PRICE_MINOR + 1 },
+  'a sale with a trade wish': { tradeWish: 'A lamp' },
+  'a trade without a wish': { ...TRADE, tradeWish: null },
+  'a trade with a blank wish': { ...TRADE, tradeWish: '  ' },
+  'a trade wish over the limit': { ...TRADE, tradeWish: 'a'.repeat(maxTradeWishLength + 1) },
+  'a trade with a price': { ...TRADE, priceMinor: 100 },
+  'a free item with a price': { ...FREE, priceMinor: 0 },
+  'a free item with a trade wish': { ...FREE, tradeWish: 'A lamp' },
+  'an unknown type': { ...FREE, type: 'rent' },
+  'an unknown condition': { condition: 'broken' },
+  'a title under the limit': { title: 'a'.repeat(minTitleLength - 1) },
+  'a title over the limit': { title: 'a'.repeat(maxTitleLength + 1) },
+  'a description over the limit': { description: 'a'.repeat(maxDescriptionLength + 1) },
+  'no photo': { photoUrls: [] },
+  'too many photos': { photoUrls: buildPhotoUrls(maxPhotoCount + 1) },
+  "another uploader's photo": { photoUrls: ['media://other-listings-other.0'] },
+});

@@ -11,6 +11,9 @@ export const marketplaceScenes: Scene[] = [
       await phone.press(/^Film camera/);
       await phone.getControl(/^Call/).waitFor();
       await capture('detail');
+      await phone.press('Report or block');
+      await capture('report-or-block');
+      await phone.press('Close sheet');
       await phone.press('Back');
       await phone.press(/^Electric guitar/);
       await capture('detail-trade');
@@ -61,6 +64,31 @@ export const marketplaceScenes: Scene[] = [
       await phone.press('Trade', 'radio');
       await phone.setOffline(true);
       await capture('form-offline');
+    },
+  },
+  {
+    email: 'sam@example.com',
+    run: async (phone, capture) => {
+      await phone.press('Marketplace', 'tab');
+      await phone.press('Mine', 'radio');
+      await phone.press(/^Leftover firecrackers/);
+      await capture('own-removed');
+      await phone.press('Back');
+      // An unanswered request keeps the next filter loading.
+      await phone.page.route('**/Listen/channel**', () => {});
+      await phone.press('Free', 'radio');
+      await capture('loading');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.press(/Kids' bike/);
+      await phone.getControl('Send').waitFor();
+      await phone.press(/Kids' bike.*Reserved/);
+      await phone.waitForText('Reserved for now');
+      await capture('detail-reserved');
     },
   },
 ];

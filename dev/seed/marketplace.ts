@@ -91,7 +91,7 @@ const LISTINGS: DemoListing[] = [
   {
     id: 'skates',
     sellerId: 'maria',
-    title: 'Roller skates, size 38',
+    title: 'Roller skates',
     type: 'sell',
     priceMinor: 3000,
     status: 'sold',
@@ -107,6 +107,18 @@ const LISTINGS: DemoListing[] = [
     status: 'withdrawn',
     ageHours: 340,
     illustrations: ['books'],
+  },
+  {
+    id: 'fireworks',
+    sellerId: 'sam',
+    title: 'Leftover firecrackers',
+    type: 'sell',
+    priceMinor: 1500,
+    condition: 'new',
+    hidden: true,
+    isRemoved: true,
+    ageHours: 190,
+    illustrations: ['firecracker'],
   },
 ];
 

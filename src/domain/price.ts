@@ -41,7 +41,7 @@ export function formatPrice(priceMinor: number, currency: string): string {
 }
 
 export function getCurrencySymbol(currency: string): string {
-  return formatPrice(0, currency).replace(/[\d\s]/g, '');
+  return formatPrice(0, currency).replace('0', '').trim();
 }
 
 /** Formats as "85" or "19.99", for a text field. */
@@ -49,10 +49,15 @@ export function formatPriceInput(priceMinor: number, currency: string): string {
   return formatPrice(priceMinor, currency).replace(/[^\d.]/g, '');
 }
 
+/** Also converts full-width digits and no-break spaces. */
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').trim().toUpperCase();
+}
+
 /** Removes the code ("CAD"), symbol ("CA$") or sign ("$") of `currency` from either end. */
 function stripCurrency(text: string, currency: string): string {
-  const symbol = getCurrencySymbol(currency);
-  const normalized = text.normalize('NFKC').trim().toUpperCase();
+  const symbol = normalizeText(getCurrencySymbol(currency));
+  const normalized = normalizeText(text);
   for (const affix of [currency, symbol, symbol.replace(/[A-Z]/g, '')].filter(Boolean)) {
     if (normalized.startsWith(affix)) {
       return normalized.slice(affix.length).trim();

@@ -1,4 +1,4 @@
-import type { LostFoundItem, LostFoundKind } from '../../../domain/lostFound';
+import type { LostFoundItem } from '../../../domain/lostFound';
 import { formatAge, formatCalendarDate } from '../../../domain/time';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -22,16 +22,21 @@ import { OwnerCard } from '../marketplace/item/OwnerCard';
 import { getItemBadge, UNAVAILABLE_MESSAGE } from './lostFoundDisplay';
 import { usePosterActions } from './usePosterActions';
 
-const TITLES: Record<LostFoundKind, string> = { lost: 'Lost item', found: 'Found item' };
-
-const CONTACT_LABELS: Record<LostFoundKind, string> = {
-  lost: 'I found this',
-  found: 'I think this is mine',
-};
-
-const HANDOVER_ADVICE: Record<LostFoundKind, string> = {
-  lost: 'Meet in a common area such as the lobby to hand it back.',
-  found: 'Before it changes hands, the owner should name a detail that is not shown here.',
+const TEXTS = {
+  lost: {
+    title: 'Lost item',
+    location: 'Last seen here',
+    date: 'Date lost',
+    contact: 'I found this',
+    advice: 'Meet in a common area such as the lobby to hand it back.',
+  },
+  found: {
+    title: 'Found item',
+    location: 'Found here',
+    date: 'Date found',
+    contact: 'I think this is mine',
+    advice: "Before it changes hands, the owner should name a detail that isn't shown here.",
+  },
 };
 
 function ResolveButton({ item }: { item: LostFoundItem }) {
@@ -58,6 +63,7 @@ function ResolveButton({ item }: { item: LostFoundItem }) {
 
 function LostFoundDetail({ item }: { item: LostFoundItem }) {
   const { id, posterId, kind } = item;
+  const texts = TEXTS[kind];
   const timeContext = useTimeContext();
   const isPoster = useMember().userId === posterId;
   const isActive = item.status === 'open' && !item.hidden;
@@ -65,7 +71,7 @@ function LostFoundDetail({ item }: { item: LostFoundItem }) {
   const posterFooter = !item.isRemoved && <ResolveButton item={item} />;
   const neighborFooter = isActive && (
     <ContactButton
-      label={CONTACT_LABELS[kind]}
+      label={texts.contact}
       subjectType="lostfound"
       subjectId={id}
       ownerId={posterId}
@@ -73,7 +79,7 @@ function LostFoundDetail({ item }: { item: LostFoundItem }) {
   );
   return (
     <ItemScreen
-      title={TITLES[kind]}
+      title={texts.title}
       item={item}
       targetType="lostfound"
       ownerId={posterId}
@@ -94,11 +100,15 @@ function LostFoundDetail({ item }: { item: LostFoundItem }) {
         )}
       </Column>
       <Section>
-        <ListRow icon="place" title={item.locationText} subtitle="Where" />
-        <ListRow icon="event" title={formatCalendarDate(item.date, timeContext)} subtitle="When" />
+        <ListRow icon="place" title={item.locationText} subtitle={texts.location} />
+        <ListRow
+          icon="event"
+          title={formatCalendarDate(item.date, timeContext)}
+          subtitle={texts.date}
+        />
       </Section>
       <OwnerCard ownerId={posterId} detail={formatAge(item.createdAt, timeContext)} />
-      {isActive && <Notice icon="shield" message={HANDOVER_ADVICE[kind]} />}
+      {isActive && <Notice icon="shield" message={texts.advice} />}
     </ItemScreen>
   );
 }

@@ -39,15 +39,13 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
       style={styles.card}
     >
       <Photo uri={listing.photoUrls[0] ?? ''} size="thumbnail" style={styles.cover} />
-      {badge && (
-        <Row style={styles.badge}>
-          <Badge {...badge} />
-        </Row>
-      )}
       <Column style={styles.content}>
-        <Text variant="subheading" color={colors.primary}>
-          {terms}
-        </Text>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <Text variant="subheading" color={colors.primary}>
+            {terms}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Row>
         <Text numberOfLines={2} style={styles.title}>
           {listing.title}
         </Text>
@@ -89,7 +87,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   skeletonCard: { flex: 1 },
   cover: { aspectRatio: 8 / 7 },
-  badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
   content: { flexGrow: 1, padding: SPACING.md },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, marginVertical: 2 },
 });

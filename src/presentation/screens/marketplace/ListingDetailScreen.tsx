@@ -38,7 +38,7 @@ const STATUS_MESSAGES: Record<ListingStatus, string | null> = {
 
 function ListingSummary({ listing }: { listing: Listing }) {
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="display" color={useColors().primary}>
           {formatListingTerms(listing)}

@@ -4,7 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { ResidentLine } from '../../../components/ResidentLine';
 import { Section } from '../../../components/Section';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { SPACING } from '../../../constants/layout';
 import { useComplex } from '../../../hooks/useAccount';
 import { useCallPhone } from '../../../hooks/useCallPhone';
@@ -25,8 +25,10 @@ export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
   const phone = profile?.phone;
   return (
     <Section>
-      <Row gap="sm" justify="space-between" isWrapping style={styles.owner}>
-        <ResidentLine userId={ownerId} detail={detail} />
+      <Row gap="sm" isWrapping style={styles.owner}>
+        <Column style={styles.resident}>
+          <ResidentLine userId={ownerId} detail={detail} />
+        </Column>
         {profile?.role === 'resident' && <Badge label="Verified" tone="success" icon="verified" />}
       </Row>
       {phone && (
@@ -40,4 +42,8 @@ export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ owner: { paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({
+  owner: { paddingVertical: SPACING.lg },
+  // A long name is truncated, and the badge wraps only at large text sizes.
+  resident: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+});

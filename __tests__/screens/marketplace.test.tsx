@@ -1,0 +1,161 @@
+import { FakeMediaStore } from '../../dev/FakeMediaStore';
+import { seedBlock, seedComplex, seedResident } from '../support/builders';
+import { findDocuments } from '../support/documents';
+import { launchApp } from '../support/launchApp';
+import { seedListing, seedListings } from '../support/marketplace';
+
+let complex;
+let seller;
+let viewer;
+
+beforeEach(async () => {
+  complex = await seedComplex();
+  seller = await seedResident(complex);
+  viewer = await seedResident(complex);
+});
+
+async function openMarketplace(member, options) {
+  const app = await launchApp(member, options);
+  await app.press('Marketplace', 'tab');
+  return app;
+}
+
+describe('the grid', () => {
+  it('shows only open, visible listings', async () => {
+    await seedListing(seller, { title: 'Open lamp' });
+    for (const overrides of [{ status: 'reserved' }, { status: 'sold' }, { hidden: true }]) {
+      await seedListing(seller, overrides);
+    }
+
+    const app = await openMarketplace(viewer);
+
+    await app.findByText('Open lamp');
+    expect(app.queryByText('Test listing')).toBeNull();
+  });
+
+  it('filters by type', async () => {
+    await seedListing(seller);
+    await seedListing(seller, { title: 'Spare lamp', type: 'free', priceMinor: null });
+    const app = await openMarketplace(viewer);
+    await app.findByText('Test listing');
+
+    await app.press('Free', 'radio');
+
+    await app.waitForAbsence('Test listing');
+    expect(await app.findByText('Spare lamp')).toBeOnTheScreen();
+  });
+
+  it("leaves out a blocked neighbor's listings", async () => {
+    await seedListing(seller);
+    await seedBlock(viewer, seller);
+
+    const app = await openMarketplace(viewer);
+
+    expect(await app.findByText('No listings yet')).toBeOnTheScreen();
+  });
+
+  it('tells the seller in Mine that a listing is under review', async () => {
+    await seedListing(seller, { hidden: true });
+    const app = await openMarketplace(seller);
+
+    await app.press('Mine', 'radio');
+
+    expect(await app.findByText('Under review')).toBeOnTheScreen();
+  });
+
+  it('requests only the thumbnail of the cover', async () => {
+    await seedListing(seller, { photoUrls: ['media://cover.0', 'media://second.1'] });
+
+    const app = await openMarketplace(viewer);
+
+    const images = await app.findAllByTestId('image', { includeHiddenElements: true });
+    expect(images.map(image => image.props.source.cacheKey)).toEqual(['cover.0-thumbnail']);
+  });
+
+  it('pages past listings that share the indexed token but do not match', async () => {
+    await seedListings(seller, ['TV stand', ...Array(45).fill('Music stand')]);
+    const app = await openMarketplace(viewer);
+
+    await app.fill('Search listings', 'tv stand');
+
+    expect(await app.findByText('TV stand')).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  async function openListingOf(overrides) {
+    await seedListing(await seedResident(complex, { phone: '+12025550178', ...overrides }));
+    const app = await openMarketplace(viewer);
+    await app.press(/^Test listing/);
+    await app.findByText('Verified');
+    return app;
+  }
+
+  it('shows neither the unit nor an unshown phone number', async () => {
+    const app = await openListingOf({ unit: '1411', showPhone: false });
+
+    expect(app.queryByText(/1411|555-0178/)).toBeNull();
+  });
+
+  it('offers to call a seller who shows their phone number', async () => {
+    const app = await openListingOf({ showPhone: true });
+
+    expect(app.getByRole('button', { name: 'Call (202) 555-0178' })).toBeOnTheScreen();
+  });
+});
+
+describe('the form', () => {
+  async function openFilledForm(member, mediaStore = new FakeMediaStore()) {
+    const app = await openMarketplace(member, { mediaStore });
+    await app.press('List an item');
+    await app.press('Add photo from library');
+    await app.findByRole('button', { name: 'Remove photo 1' });
+    await app.fill('Title', 'Desk lamp');
+    await app.fill('Price', '3000');
+    return app;
+  }
+
+  async function publishListing(app) {
+    await app.press('Publish listing');
+    await app.findByText('Listing published');
+    return findDocuments('listings', { sellerId: seller.userId });
+  }
+
+  it("previews the price in the complex's currency", async () => {
+    const app = await openFilledForm(await seedResident(await seedComplex({ currency: 'JPY' })));
+
+    expect(await app.findByText('Neighbors will see ¥3,000')).toBeOnTheScreen();
+  });
+
+  it('drops a typed price when the type changes to trade', async () => {
+    const app = await openFilledForm(seller);
+
+    await app.press('Trade', 'radio');
+    await app.fill('Wanted in return', ' A kettle ');
+
+    expect(await publishListing(app)).toMatchObject([{ priceMinor: null, tradeWish: 'A kettle' }]);
+  });
+
+  it('saves the chosen cover first', async () => {
+    const mediaStore = new FakeMediaStore();
+    const app = await openFilledForm(seller, mediaStore);
+    await app.press('Add photo from library');
+
+    await app.press('Use photo 2 as the cover', 'radio');
+
+    const [, secondUri] = app.device.photoPicker.base64ByUri.keys();
+    const [listing] = await publishListing(app);
+    expect(mediaStore.localUrisByUrl.get(listing.photoUrls[0])).toBe(secondUri);
+  });
+
+  it('publishes once when a failed upload is retried', async () => {
+    const mediaStore = new FakeMediaStore();
+    mediaStore.failureCount = 1;
+    const app = await openFilledForm(seller, mediaStore);
+
+    await app.press('Publish listing');
+    await app.findByText(/^A photo didn't upload/);
+
+    expect(await publishListing(app)).toHaveLength(1);
+  });
+});
