@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 import { ACCOUNT_LIMITS } from '../../src/domain/account';
 import { createId } from '../../src/domain/ids';
-import { seedAccount, seedComplex, seedResident } from '../support/builders';
+import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
 import { seedAuditEntry, seedRosterEntry } from '../support/management';
 import { connectAs, describeAccess, MEMBER_KINDS, SIGNED_IN_KINDS } from '../support/rules';
 
@@ -37,17 +37,20 @@ describe.each([
     getDocs(query(collection(firestore, name), where('complexId', '==', complex.complexId))),
   );
 
-  describeAccess('creating', [], ({ complex, firestore }) =>
-    setDoc(doc(firestore, name, createId()), { complexId: complex.complexId }),
-  );
+  it.each([
+    ['creates one', (reference, complexId) => setDoc(doc(reference.parent), { complexId })],
+    ["edits another person's", reference => updateDoc(reference, { displayName: 'Edited' })],
+    ["deletes another person's", reference => deleteDoc(reference)],
+  ])('denies even a manager who %s', async (_description, writeDocument) => {
+    const complex = await seedComplex();
+    const reference = doc(
+      connectAs(await seedManager(complex)),
+      name,
+      await seedDocumentId(complex),
+    );
 
-  describeAccess("editing another person's", [], async ({ complex, firestore }) =>
-    updateDoc(doc(firestore, name, await seedDocumentId(complex)), { displayName: 'Edited' }),
-  );
-
-  describeAccess("deleting another person's", [], async ({ complex, firestore }) =>
-    deleteDoc(doc(firestore, name, await seedDocumentId(complex))),
-  );
+    await assertFails(writeDocument(reference, complex.complexId));
+  });
 });
 
 describe.each(['users', 'memberships'])('own document in %s', name => {

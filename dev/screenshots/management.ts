@@ -49,9 +49,21 @@ export const managementScenes: Scene[] = [
   {
     email,
     run: async (phone, capture) => {
+      await phone.page.route('**/checkApplicants', route => route.abort());
+      await phone.press(/^Management/);
+      await phone.waitForText("We couldn't check");
+      await capture('applicants-check-failed');
+    },
+  },
+  {
+    email,
+    run: async (phone, capture) => {
       await phone.press(/^Management/);
       await phone.press('Members');
       await capture('members');
+      await phone.press('Removed', 'radio');
+      await capture('members-empty');
+      await phone.press('All', 'radio');
       await phone.fill('Search name, unit or e-mail', 'nobody');
       await phone.waitForText('Nobody found');
       await capture('members-no-results');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { AuditAction, AuditEntry } from '../../../../domain/audit';
-import { FORMER_RESIDENT_NAME } from '../../../../domain/resident';
 import { joinDetails } from '../../../../domain/text';
 import { formatDateTime } from '../../../../domain/time';
 import { Card } from '../../../components/Card';
@@ -72,7 +71,7 @@ const CONTENT_LABELS: Record<string, string> = {
 /** Reads the membership: unlike the profile, it also names a rejected or removed person. */
 function useMemberName(userId: string): string {
   const { row, status } = useLiveDocument(useMemberServices().members.watchMember(userId));
-  return row?.displayName ?? (status === 'unavailable' ? FORMER_RESIDENT_NAME : '…');
+  return row?.displayName ?? (status === 'unavailable' ? 'a former resident' : '…');
 }
 
 export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entry: AuditEntry }) {

@@ -64,7 +64,7 @@ export function RosterImportScreen() {
     <ProgressBar label="Importing" doneCount={doneCount} totalCount={entries.length} />
   ) : (
     <>
-      {error && <Notice tone="error" message={error} />}
+      {file && error && <Notice tone="error" message={error} />}
       {entries.length > 0 && (
         <Button
           label={`Import ${formatCount(entries.length, 'resident')}`}
@@ -86,7 +86,11 @@ export function RosterImportScreen() {
       header={<Header title="Import roster" subtitle={file?.name} leading="close" />}
       footer={footer}
     >
-      {file ? <RosterPreview key={fileCount} file={file} /> : <RosterInstructions />}
+      {file ? (
+        <RosterPreview key={fileCount} file={file} />
+      ) : (
+        <RosterInstructions key={error} error={error} />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 import { ScrollContent } from '../../../components/frame/ScrollContent';
 import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 
-export function RosterInstructions() {
+/** `error` is the reason that the last file could not be read. */
+export function RosterInstructions({ error }: { error: string | null }) {
   return (
     <ScrollContent>
+      {error && <Notice tone="error" message={error} />}
       <Column gap="xs">
         <Text role="heading" variant="heading">
           Verify everyone in one step
