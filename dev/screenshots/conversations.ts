@@ -24,15 +24,33 @@ export const conversationScenes: Scene[] = [
       await phone.press(/^Report/);
       await phone.press(/Is it this model/, 'checkbox');
       await capture('report-picker');
-      await phone.press('Close');
+    },
+  },
+  {
+    email: 'noor@example.com',
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.press(/María García.*skates/);
       await phone.press('Conversation options');
       await phone.press(/^Block/);
       await phone.press('Block neighbor');
-      await phone.waitForText('You blocked this neighbor');
+      await phone.waitForText('Neighbor blocked');
       await capture('blocked');
-      await phone.press('Unblock');
-      await phone.press('Unblock neighbor');
-      await phone.waitForText('Neighbor unblocked');
+    },
+  },
+  {
+    // Follows the scene in which Noor blocks María.
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await phone.press(/^Conversations/);
+      await phone.press(/Noor Haddad.*skates/);
+      await sendMessage(phone, 'I found the spare laces, if you want them.');
+      await phone.waitForText('This couldn’t be delivered.');
+      await capture('refused');
+      await phone.press('Back');
+      await capture('list-not-sent');
+      await phone.press(/Priya Nair.*Keys/);
+      await capture('found-item-thread');
     },
   },
   {

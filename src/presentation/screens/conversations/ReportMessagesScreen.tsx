@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggleItem } from '../../../domain/arrays';
+import { REPORT_LIMITS } from '../../../domain/report';
 import { formatCount } from '../../../domain/text';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/forms/Field';
@@ -16,7 +17,7 @@ import { useModerationActions } from '../moderation/useModerationActions';
 import { MessageList } from './MessageList';
 import { SelectableMessage } from './SelectableMessage';
 
-const maxMessageCount = 20;
+const { maxMessageCount } = REPORT_LIMITS;
 
 export function ReportMessagesScreen() {
   const { conversationId } = useRouteParams<'ReportMessages'>();

@@ -56,7 +56,7 @@ export function UnsentMessage(props: UnsentMessageProps) {
   return (
     <Column>
       <Touchable label={`Retry sending: ${buildExcerpt(text)}`} onPress={retrySending}>
-        <Row gap="sm" justify="flex-end">
+        <Row gap="sm" justify="flex-end" aria-hidden>
           <Icon name="refresh" color={errorColor} />
           <MessageBubble text={text} caption={time} isOwn />
         </Row>

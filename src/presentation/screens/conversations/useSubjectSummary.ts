@@ -6,6 +6,7 @@ import type { BadgeProps } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useMemberServices } from '../../providers/contexts';
+import { getItemBadge, KIND_BADGES } from '../lostFound/lostFoundDisplay';
 import { formatListingTerms, LISTING_STATUS_BADGES } from '../marketplace/listingDisplay';
 
 export interface SubjectSummary {
@@ -33,8 +34,8 @@ function describeListing(listing: Listing): Pick<SubjectSummary, 'detail' | 'bad
 
 function describeItem(item: LostFoundItem): Pick<SubjectSummary, 'detail' | 'badge'> {
   return {
-    detail: joinDetails(item.kind === 'lost' ? 'Lost' : 'Found', item.locationText),
-    badge: item.status === 'open' ? undefined : { label: 'Resolved', tone: 'success' },
+    detail: joinDetails(KIND_BADGES[item.kind].label, item.locationText),
+    badge: item.status === 'open' ? undefined : getItemBadge(item),
   };
 }
 
