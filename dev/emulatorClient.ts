@@ -8,17 +8,18 @@ interface EmulatorClientOptions {
   host: string;
   persistence: Persistence;
   appName?: string;
+  projectId?: string;
   ports?: Pick<Ports, 'auth' | 'firestore' | 'functions'>;
 }
 
 export function createEmulatorClient(options: EmulatorClientOptions): FirebaseClient {
-  const { host, persistence, appName, ports = getPorts() } = options;
-  const firebaseOptions = { projectId: DEMO_PROJECT_ID, apiKey: 'demo-key' };
+  const { host, persistence, appName, projectId = DEMO_PROJECT_ID, ports = getPorts() } = options;
+  const firebaseOptions = { projectId, apiKey: 'demo-key' };
   const client = createFirebaseClient(firebaseOptions, persistence, appName);
   connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
-  const functionsPath = `${DEMO_PROJECT_ID}/${client.functions.region}`;
+  const functionsPath = `${projectId}/${client.functions.region}`;
   return {
     ...client,
     authUrl: `http://${host}:${ports.auth}/identitytoolkit.googleapis.com`,

@@ -12,7 +12,13 @@ export const PREFERENCE_TYPES = [
 export type PreferenceType = (typeof PREFERENCE_TYPES)[number];
 
 /** `post` is a push only; `management` tells managers about applicants and reports. */
-export const NOTIFICATION_TYPES = [...PREFERENCE_TYPES, 'urgent', 'post', 'management'] as const;
+export const NOTIFICATION_TYPES = [
+  ...PREFERENCE_TYPES,
+  'urgent',
+  'alertResolved',
+  'post',
+  'management',
+] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export type NotificationTargetType =
@@ -65,7 +71,7 @@ export interface NotificationTopic {
 }
 
 export function isPushEnabled(topic: NotificationTopic, prefs: PreferenceOverrides = {}): boolean {
-  if (topic.type === 'urgent' || topic.type === 'management') {
+  if (topic.type === 'urgent' || topic.type === 'alertResolved' || topic.type === 'management') {
     return true;
   }
   if (topic.type === 'post') {

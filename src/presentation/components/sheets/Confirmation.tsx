@@ -9,6 +9,7 @@ export interface ConfirmationOptions {
   /** Says what happens, and what is lost. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   worksOffline?: boolean;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
@@ -40,7 +41,12 @@ export function Confirmation({ onClose, ...options }: ConfirmationOptions & { on
           isLoading={isRunning}
           onPress={confirmAndClose}
         />
-        <Button label="Cancel" variant="outline" isDisabled={isRunning} onPress={onClose} />
+        <Button
+          label={options.cancelLabel ?? 'Cancel'}
+          variant="outline"
+          isDisabled={isRunning}
+          onPress={onClose}
+        />
       </Column>
     </>
   );

@@ -5,6 +5,11 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useMemberSession, useServices } from '../../providers/contexts';
 import { PushBanner } from './PushBanner';
 
+/** An urgent banner gives way only to another urgent push, or to news about the same alert. */
+function canReplacePush(current: Push | null, received: Push): boolean {
+  return !current?.isUrgent || received.isUrgent || received.targetId === current.targetId;
+}
+
 /** Registers the device, shows foreground pushes, and opens the target of a tapped one. */
 export function PushListener() {
   const navigation = useNavigation();
@@ -23,7 +28,7 @@ export function PushListener() {
         received.targetId === activity.getState().viewedTargetId ||
         (received.isUrgent && isHomeVisible);
       if (!isAlreadyVisible) {
-        setPush(current => (current?.isUrgent && !received.isUrgent ? current : received));
+        setPush(current => (canReplacePush(current, received) ? received : current));
       }
     }
     return pushService.startReceiving(member.userId, showPush);

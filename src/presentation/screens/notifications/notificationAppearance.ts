@@ -4,6 +4,7 @@ import type { Tone } from '../../constants/colors';
 
 export const NOTIFICATION_APPEARANCE: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   urgent: { icon: 'warning', tone: 'error' },
+  alertResolved: { icon: 'check-circle', tone: 'success' },
   announcement: { icon: 'campaign', tone: 'info' },
   mention: { icon: 'alternate-email', tone: 'info' },
   reply: { icon: 'reply', tone: 'info' },
