@@ -64,3 +64,13 @@ export function seedIssueFollow({ id, complexId }, { userId }) {
   const follow = { complexId, knownIssueId: id, userId, createdAt: new Date() };
   return writeDocument(`issueFollows/${id}_${userId}`, follow);
 }
+
+/** A request in `complex` filed by `caller`, who may be an outsider or signed out. */
+export function seedOwnRequest({ complexId, towerA }, { userId }, overrides) {
+  return seedRequest({ complexId, userId, towerId: towerA, unit: '101' }, overrides);
+}
+
+/** A request whose resident has no account. */
+export function seedNeighborRequest(complex, overrides) {
+  return seedOwnRequest(complex, { userId: createId() }, overrides);
+}

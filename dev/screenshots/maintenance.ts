@@ -1,4 +1,5 @@
 import type { PreviewPhone } from '../automation/previewPhone';
+import { connectToEmulators } from '../emulatorServer';
 import { TEST_LOGINS } from '../testLogins';
 import type { Scene } from './scene';
 
@@ -15,6 +16,21 @@ async function chooseFilter(phone: PreviewPhone, chip: string, option: string): 
 async function scrollToText(phone: PreviewPhone, text: string): Promise<void> {
   const element = phone.page.getByText(text).filter({ visible: true }).last();
   await element.evaluate(node => node.scrollIntoView({ block: 'center' }));
+}
+
+/** Deactivates every area while `runScene` runs. */
+async function withoutActiveAreas(runScene: () => Promise<void>): Promise<void> {
+  const { firestore } = connectToEmulators();
+  const areas = await firestore.collection('areas').where('active', '==', true).get();
+  const setActive = (active: boolean) =>
+    Promise.all(areas.docs.map(area => area.ref.update({ active })));
+  await setActive(false);
+  try {
+    await runScene();
+  } finally {
+    await setActive(true);
+    await firestore.terminate();
+  }
 }
 
 export const maintenanceScenes: Scene[] = [
@@ -70,6 +86,25 @@ export const maintenanceScenes: Scene[] = [
     },
   },
   {
+    email: 'renee@example.com',
+    run: async (phone, capture) => {
+      await openTab(phone);
+      await capture('only-known-issues');
+      await withoutActiveAreas(async () => {
+        await phone.press('New request');
+        await phone.waitForText('Ask management to add areas');
+        await capture('form-no-areas');
+        await phone.press('Close');
+      });
+      // Requests to Firestore stay unanswered from here on.
+      await phone.page.route('**/Listen/channel?*', () => {});
+      await phone.press('All', 'radio');
+      await capture('list-loading');
+      await phone.setOffline(true);
+      await capture('list-offline');
+    },
+  },
+  {
     email: TEST_LOGINS.manager.email,
     run: async (phone, capture) => {
       await openTab(phone);
@@ -83,6 +118,11 @@ export const maintenanceScenes: Scene[] = [
       await phone.press('Stop selecting');
       await phone.press(/^Elevator B is out of service/);
       await capture('manager-detail');
+      await scrollToText(phone, 'Can we use the service elevator?');
+      await capture('manager-timeline');
+      await phone.press(/^Assigned to/);
+      await capture('manager-assign');
+      await phone.press('Close sheet');
       await phone.press('Back');
       await chooseFilter(phone, 'All areas', 'Pool');
       await phone.press(/^Pool heater not working/);
@@ -101,6 +141,10 @@ export const maintenanceScenes: Scene[] = [
       await phone.press('Resolved', 'radio');
       await phone.press(/^Dryer 3/);
       await capture('manager-still-broken');
+      await phone.press('Reopen');
+      await phone.press('Update status');
+      await capture('manager-reopen-error');
+      await phone.press('Close sheet');
       await phone.press('Back');
       await chooseFilter(phone, 'Resolved', 'Open');
       await chooseFilter(phone, 'All areas', 'Gym');

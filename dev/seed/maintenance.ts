@@ -1,6 +1,6 @@
+import { requireRow } from '../../functions/src/core/authorization';
 import type { ServerContext } from '../../functions/src/core/context';
 import { readRows } from '../../functions/src/core/documents';
-import { requireRow } from '../../functions/src/core/authorization';
 import { handleRequestEvent } from '../../functions/src/maintenance/handleRequestEvent';
 import type { MaintenanceRequest, RequestEvent } from '../../src/domain/maintenance';
 import type { Membership } from '../../src/domain/membership';

@@ -1,5 +1,6 @@
 import { mixed, number, object, type InferType, type Schema } from 'yup';
 import { defineDocument, field } from './schema';
+import { formatCount } from './text';
 
 /** Figures are keyed by scope: an area id, or this value, which no area id can equal. */
 export const ALL_AREAS = '*';
@@ -81,5 +82,5 @@ export function formatDuration(minutes: number): string {
     return `${Math.round(minutes)} min`;
   }
   const hours = Number((minutes / 60).toFixed(1));
-  return hours < 48 ? `${hours} h` : `${Number((hours / 24).toFixed(1))} days`;
+  return hours < 24 ? `${hours} h` : formatCount(Number((hours / 24).toFixed(1)), 'day');
 }

@@ -12,8 +12,8 @@ import { findAudienceIds, type Audience } from '../notifications/recipients';
 import { queryFollows } from './knownIssues';
 import { MANAGERS, notifyAboutRequest } from './notifyAboutRequest';
 
-function getNotificationSource({ id, actorId }: RequestEvent) {
-  return { id: `requestEvent-${id}`, actorId };
+function getNotificationId(event: RequestEvent): string {
+  return `requestEvent-${event.id}`;
 }
 
 /** Followers get the manager's title and the status, and nothing from the request or the comment. */
@@ -33,7 +33,9 @@ async function notifyFollowers(
     context,
     { userIds },
     {
-      ...getNotificationSource(event),
+      id: getNotificationId(event),
+      // A follower can read this field, and the actor of a cancellation is the reporter.
+      actorId: event.actorId === request.residentId ? null : event.actorId,
       type: 'maintenance',
       complexId: issue.complexId,
       targetType: 'knownIssue',
@@ -80,7 +82,8 @@ export async function handleRequestEvent(
   }
   const notifyWithLabel = (audience: Audience, label: string) =>
     notifyAboutRequest(context, request, audience, {
-      ...getNotificationSource(event),
+      id: getNotificationId(event),
+      actorId: event.actorId,
       title: `${label}: ${request.title}`,
       text: event.text ?? 'An update on your request.',
     });

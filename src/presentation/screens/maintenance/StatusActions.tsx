@@ -3,7 +3,6 @@ import { defineStatusCommentInput, type MaintenanceRequest } from '../../../doma
 import {
   getManagerNextStatuses,
   isReopening,
-  STATUS_LABELS,
   type RequestStatus,
 } from '../../../domain/requestStatus';
 import { formatCount } from '../../../domain/text';
@@ -32,6 +31,8 @@ export function StatusActions({ requests, onMoved }: StatusActionsProps) {
     return null;
   }
   const { id, status: fromStatus, updatedAt } = firstRequest;
+  const isDisputed = requests.some(request => request.isStillBroken);
+  const suggestedStatus = isDisputed ? 'in_progress' : nextStatuses[0];
 
   async function moveRequests(toStatus: RequestStatus, text: string, changeId: string) {
     const requestIds = requests.map(request => request.id);
@@ -51,9 +52,7 @@ export function StatusActions({ requests, onMoved }: StatusActionsProps) {
     const isSingle = requests.length === 1;
     const subject = isSingle ? 'this request' : formatCount(requests.length, 'request');
     openSheet(
-      isReopening(transition)
-        ? `Reopen ${subject}?`
-        : `Mark ${subject} as ${STATUS_LABELS[toStatus].toLowerCase()}?`,
+      `${getTransitionAction(transition).verb} ${subject}?`,
       <CommentSheetForm
         // With `updatedAt`, a later repeat of this transition never reuses an earlier change id.
         draftKey={`requestStatus:${id}:${updatedAt}:${toStatus}`}
@@ -71,16 +70,20 @@ export function StatusActions({ requests, onMoved }: StatusActionsProps) {
 
   return (
     <Row gap="sm" isWrapping>
-      {nextStatuses.map((toStatus, index) => (
-        <Button
-          key={toStatus}
-          {...getTransitionAction({ fromStatus, toStatus })}
-          variant={index === 0 ? 'primary' : 'outline'}
-          isCompact
-          onPress={() => askForComment(toStatus)}
-          style={styles.button}
-        />
-      ))}
+      {nextStatuses.map(toStatus => {
+        const { label, icon } = getTransitionAction({ fromStatus, toStatus });
+        return (
+          <Button
+            key={toStatus}
+            label={label}
+            icon={icon}
+            variant={toStatus === suggestedStatus ? 'primary' : 'outline'}
+            isCompact
+            onPress={() => askForComment(toStatus)}
+            style={styles.button}
+          />
+        );
+      })}
     </Row>
   );
 }

@@ -28,25 +28,30 @@ export const STILL_BROKEN_BADGE = {
   tone: 'error',
 } satisfies BadgeProps;
 
-const ACTION_LABELS: Partial<Record<RequestStatus, string>> = {
-  acknowledged: 'Acknowledge',
-  in_progress: 'Start work',
-  resolved: 'Mark resolved',
-  closed: 'Mark closed',
+interface TransitionAction {
+  label: string;
+  /** Precedes the subject, as in "Resolve 3 requests?". */
+  verb: string;
+  icon: IconName;
+}
+
+const REOPEN_ACTION: TransitionAction = { label: 'Reopen', verb: 'Reopen', icon: 'replay' };
+
+const ACTIONS_BY_STATUS: Partial<Record<RequestStatus, TransitionAction>> = {
+  acknowledged: { label: 'Acknowledge', verb: 'Acknowledge', icon: 'visibility' },
+  in_progress: { label: 'Start work', verb: 'Start work on', icon: 'build' },
+  resolved: { label: 'Mark resolved', verb: 'Resolve', icon: 'check' },
+  closed: { label: 'Mark closed', verb: 'Close', icon: 'done-all' },
 };
 
 export function getStatusBadge(status: RequestStatus): BadgeProps {
   return { label: STATUS_LABELS[status], tone: STATUS_APPEARANCE[status].tone };
 }
 
-export function getTransitionAction(transition: StatusTransition): {
-  label: string;
-  icon: IconName;
-} {
-  const { toStatus } = transition;
-  if (isReopening(transition)) {
-    return { label: 'Reopen', icon: 'replay' };
+export function getTransitionAction(transition: StatusTransition): TransitionAction {
+  const action = isReopening(transition) ? REOPEN_ACTION : ACTIONS_BY_STATUS[transition.toStatus];
+  if (!action) {
+    throw new Error(`No manager action leads to the status: toStatus=${transition.toStatus}`);
   }
-  const label = ACTION_LABELS[toStatus] ?? STATUS_LABELS[toStatus];
-  return { label, icon: STATUS_APPEARANCE[toStatus].icon };
+  return action;
 }

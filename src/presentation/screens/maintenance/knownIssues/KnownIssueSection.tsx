@@ -33,7 +33,7 @@ function KnownIssueRow({ issue, relation }: { issue: KnownIssue; relation: Issue
       icon="groups"
       tone={STATUS_APPEARANCE[issue.status].tone}
       title={issue.title}
-      subtitle={joinDetails(areaName, STATUS_LABELS[issue.status], audience)}
+      subtitle={joinDetails(STATUS_LABELS[issue.status], audience ?? areaName)}
       onPress={() =>
         isManager || relation === 'reporter'
           ? navigate('RequestDetail', { requestId: issue.id })

@@ -72,7 +72,7 @@ export function SharingRow({ requestId, issue }: SharingProps) {
         icon="groups"
         tone="neutral"
         title="Share as a known issue"
-        subtitle="Neighbors follow it instead of filing again"
+        subtitle="So that nobody reports it twice"
         onPress={() => openForm('Share as a known issue')}
       />
     );

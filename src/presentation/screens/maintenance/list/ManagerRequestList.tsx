@@ -53,7 +53,7 @@ export function ManagerRequestList() {
           label="Select"
           icon="checklist"
           variant="text"
-          isDisabled={selection.isActive || list.rows.length === 0}
+          isDisabled={list.rows.length === 0}
           onPress={selection.startSelecting}
         />
       </Row>
@@ -71,7 +71,7 @@ export function ManagerRequestList() {
         key={source.key}
         list={list}
         topPadding={0}
-        header={header}
+        header={!selection.isActive && header}
         empty={isFiltered ? noResults : noRequests}
         renderRow={request => (
           <ManagerRequestCard

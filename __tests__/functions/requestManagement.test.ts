@@ -1,0 +1,144 @@
+import { handleAssignRequest } from '../../functions/src/maintenance/assignRequest';
+import {
+  handleShareRequest,
+  handleUnshareRequest,
+  recountFollowers,
+} from '../../functions/src/maintenance/knownIssues';
+import { seedComplex, seedManager, seedResident } from '../support/builders';
+import { NON_MANAGER_KINDS, seedCaller } from '../support/callers';
+import { findDocuments, readDocument } from '../support/documents';
+import { seedIssueFollow, seedKnownIssue, seedNeighborRequest } from '../support/maintenance';
+import { createHandlerContext, firestore } from '../support/server';
+
+let complex;
+let manager;
+let request;
+
+beforeEach(async () => {
+  complex = await seedComplex();
+  [manager, request] = await Promise.all([seedManager(complex), seedNeighborRequest(complex)]);
+});
+
+function callAs({ userId }, handler, fields) {
+  return handler(createHandlerContext(), { userId, data: { requestId: request.id, ...fields } });
+}
+
+const readRequest = () => readDocument(`maintenanceRequests/${request.id}`);
+const readIssue = () => readDocument(`knownIssues/${request.id}`);
+
+describe.each([
+  ['assignRequest', handleAssignRequest],
+  ['shareRequest', handleShareRequest],
+  ['unshareRequest', handleUnshareRequest],
+])('%s', (_name, handler) => {
+  it.each(NON_MANAGER_KINDS)('refuses a %s user', async kind => {
+    const caller = await seedCaller(complex, kind);
+
+    await expect(callAs(caller, handler, { assigneeId: null, title: 'A' })).rejects.toMatchObject({
+      code: kind === 'other-complex' ? 'not-found' : 'permission-denied',
+    });
+  });
+});
+
+describe('assigning', () => {
+  const assignTo = assigneeId => callAs(manager, handleAssignRequest, { assigneeId });
+
+  it('records a colleague', async () => {
+    const colleague = await seedManager(complex);
+
+    await assignTo(colleague.userId);
+
+    expect((await readRequest()).assigneeId).toBe(colleague.userId);
+  });
+
+  it('removes the assignee', async () => {
+    await assignTo(manager.userId);
+
+    await assignTo(null);
+
+    expect((await readRequest()).assigneeId).toBeNull();
+  });
+
+  it.each(NON_MANAGER_KINDS)('refuses a %s assignee', async kind => {
+    const { userId } = await seedCaller(complex, kind);
+
+    await expect(assignTo(userId)).rejects.toMatchObject({ code: 'failed-precondition' });
+  });
+});
+
+describe('sharing', () => {
+  const shareAs = title => callAs(manager, handleShareRequest, { title });
+
+  it('publishes nothing of the request but its area and status', async () => {
+    await shareAs('Pool closed');
+
+    expect(await readIssue()).toEqual({
+      id: request.id,
+      complexId: complex.complexId,
+      title: 'Pool closed',
+      areaId: request.areaId,
+      status: 'submitted',
+      followerCount: 0,
+      createdAt: expect.any(Number),
+      updatedAt: expect.any(Number),
+    });
+  });
+
+  it('keeps the followers when it renames an issue', async () => {
+    await seedKnownIssue(request, { followerCount: 4 });
+
+    await shareAs('New title');
+
+    expect(await readIssue()).toMatchObject({ title: 'New title', followerCount: 4 });
+  });
+
+  it('refuses a blank title', () =>
+    expect(shareAs(' ')).rejects.toMatchObject({ code: 'invalid-argument' }));
+
+  it('refuses a closed request', async () => {
+    request = await seedNeighborRequest(complex, { status: 'closed' });
+
+    await expect(shareAs('Title')).rejects.toMatchObject({ code: 'failed-precondition' });
+  });
+
+  it('ends with the deletion of the issue and its follows', async () => {
+    await seedIssueFollow(await seedKnownIssue(request), await seedResident(complex));
+
+    await callAs(manager, handleUnshareRequest);
+
+    expect(await readIssue()).toBeNull();
+    expect(await findDocuments('issueFollows', { knownIssueId: request.id })).toEqual([]);
+  });
+});
+
+describe('the follower count', () => {
+  const deliverChange = (before, after) =>
+    recountFollowers(createHandlerContext(), { before, after });
+
+  it('is exact after 30 simultaneous follows, each delivered twice', async () => {
+    const issue = await seedKnownIssue(request);
+    const follows = await Promise.all(
+      Array.from({ length: 30 }, (_, index) => seedIssueFollow(issue, { userId: `user${index}` })),
+    );
+
+    await Promise.all([...follows, ...follows].map(follow => deliverChange(null, follow)));
+
+    expect((await readIssue()).followerCount).toBe(30);
+  });
+
+  it('is zero when a follow is delivered after its deletion', async () => {
+    const follow = await seedIssueFollow(await seedKnownIssue(request), manager);
+    await firestore.doc(`issueFollows/${follow.id}`).delete();
+
+    await deliverChange(follow, null);
+    await deliverChange(null, follow);
+
+    expect((await readIssue()).followerCount).toBe(0);
+  });
+
+  it('does not recreate an issue that is no longer shared', async () => {
+    await deliverChange(await seedIssueFollow(request, manager), null);
+
+    expect(await readIssue()).toBeNull();
+  });
+});

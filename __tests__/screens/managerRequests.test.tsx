@@ -1,0 +1,154 @@
+import { fireEvent } from '@testing-library/react-native/pure';
+import { buildInsightDocuments } from '../../dev/seed/requestInsights';
+import { addMonths, formatMonth, getCalendarMonth } from '../../src/domain/calendarMonth';
+import { seedArea, seedComplex, seedManager, seedResident } from '../support/builders';
+import { findDocuments, writeDocument } from '../support/documents';
+import { launchMaintenance, openRequest } from '../support/launchMaintenance';
+import { seedNeighborRequest, seedRequest } from '../support/maintenance';
+import { waitUntil } from '../support/waitUntil';
+
+let complex;
+let manager;
+
+beforeEach(async () => {
+  complex = await seedComplex({ timezone: 'UTC' });
+  manager = await seedManager(complex);
+});
+
+async function chooseFilter(app, chipLabel, optionLabel) {
+  await app.press(chipLabel);
+  await app.press(optionLabel, 'radio');
+}
+
+describe('the list', () => {
+  it("shows the resident's unit and contact", async () => {
+    await seedRequest(await seedResident(complex, { unit: '902', phone: '+12025550143' }));
+
+    const app = await launchMaintenance(manager);
+
+    expect(await app.findByText('Tower A · Unit 902 · (202) 555-0143')).toBeOnTheScreen();
+  });
+
+  it('keeps the request of a deleted account', async () => {
+    await seedNeighborRequest(complex);
+
+    const app = await launchMaintenance(manager);
+
+    expect(await app.findByText('Former resident')).toBeOnTheScreen();
+  });
+
+  it('combines the status, tower and area filters', async () => {
+    const areaId = (await seedArea(complex)).id;
+    const match = { status: 'acknowledged', towerId: complex.towerB, areaId };
+    await seedNeighborRequest(complex, { ...match, title: 'Match' });
+    for (const change of [
+      { status: 'submitted' },
+      { towerId: complex.towerA },
+      { areaId: 'gym' },
+    ]) {
+      await seedNeighborRequest(complex, { ...match, ...change, title: 'Mismatch' });
+    }
+    const app = await launchMaintenance(manager);
+
+    await chooseFilter(app, 'Open', 'Acknowledged');
+    await chooseFilter(app, 'All towers', 'Tower B');
+    await chooseFilter(app, 'All areas', 'Pool');
+
+    await app.waitForAbsence('Mismatch');
+    expect(await app.findByText('Match')).toBeOnTheScreen();
+  });
+});
+
+describe('a selection', () => {
+  beforeEach(() =>
+    Promise.all([
+      seedNeighborRequest(complex, { title: 'Elevator' }),
+      seedNeighborRequest(complex, { title: 'Elevator' }),
+      seedNeighborRequest(complex, { title: 'Heater', status: 'in_progress' }),
+    ]),
+  );
+
+  async function selectOneElevator() {
+    const app = await launchMaintenance(manager);
+    await app.press('Select');
+    fireEvent.press((await app.findAllByRole('checkbox', { name: /^Elevator/ }))[0]);
+    await app.findByText('1 selected');
+    return app;
+  }
+
+  it('excludes requests with another status', async () => {
+    const app = await selectOneElevator();
+
+    expect(app.getByRole('checkbox', { name: /^Heater/ })).toBeDisabled();
+  });
+
+  it('moves together with one comment', async () => {
+    const app = await selectOneElevator();
+
+    await app.press('Select all');
+    await app.press('Acknowledge');
+    await app.fill('Comment', 'On our way');
+    await app.press('Update status');
+
+    await app.findByText('2 requests updated');
+    const filters = { complexId: complex.complexId, text: 'On our way' };
+    expect(await findDocuments('requestEvents', filters)).toHaveLength(2);
+  });
+});
+
+it('assigns a request to a colleague', async () => {
+  await seedManager(complex, { displayName: 'Marcus' });
+  const app = await openRequest(manager, await seedNeighborRequest(complex));
+
+  await app.press('Assign to a colleague');
+  await app.press('Marcus', 'radio');
+
+  expect(await app.findByText('Assigned to Marcus')).toBeOnTheScreen();
+});
+
+describe('Insights', () => {
+  const currentMonth = getCalendarMonth(Date.now(), 'UTC');
+
+  async function openInsights() {
+    const app = await launchMaintenance(manager);
+    await app.press('Insights');
+    return app;
+  }
+
+  it('has a prompt before the first request', async () => {
+    const app = await openInsights();
+
+    expect(await app.findByText('No figures yet')).toBeOnTheScreen();
+  });
+
+  it("exports only the month's requests through the share sheet", async () => {
+    const monthStart = Date.parse(`${currentMonth}-01`);
+    await seedNeighborRequest(complex, { title: '=1+1', createdAt: new Date(monthStart) });
+    await seedNeighborRequest(complex, { title: 'Earlier', createdAt: new Date(monthStart - 1) });
+    const app = await openInsights();
+    await app.findByRole('radio', { name: 'Backlog: 2' });
+
+    await app.press(/^Export/);
+
+    const [fileName, csv] = await waitUntil(() => app.device.files.shareCsvFile.mock.calls[0]);
+    expect(fileName).toBe(`maintenance-${currentMonth}.csv`);
+    expect(csv.split('\r\n').slice(1)).toEqual([expect.stringMatching(/^"'=1\+1",/)]);
+  });
+
+  it('loads a month before the charted six', async () => {
+    const months = Array.from({ length: 8 }, (_, index) => addMonths(currentMonth, -index));
+    const requests = months.map(month => ({
+      id: `${complex.complexId}${month}`,
+      areaId: 'pool',
+      createdAt: Date.parse(`${month}-15`),
+    }));
+    const documents = buildInsightDocuments(requests, { ...complex, timezone: 'UTC' });
+    await Promise.all(Object.entries(documents).map(([path, data]) => writeDocument(path, data)));
+    const app = await openInsights();
+
+    await app.press(`${formatMonth(months[5])}: 1`, 'radio');
+    await app.press('Previous month');
+
+    expect(await app.findByRole('radio', { name: 'Backlog: 2' })).toBeOnTheScreen();
+  });
+});
