@@ -81,14 +81,12 @@ export const marketplaceScenes: Scene[] = [
     },
   },
   {
-    email: TEST_LOGINS.resident.email,
+    email: 'daniel@example.com',
     run: async (phone, capture) => {
-      await phone.press(/^Conversations/);
-      await phone.press(/Kids' bike/);
-      await phone.getControl('Send').waitFor();
-      await phone.press(/Kids' bike.*Reserved/);
-      await phone.waitForText('Reserved for now');
-      await capture('detail-reserved');
+      await phone.press('Marketplace', 'tab');
+      await phone.press('Mine', 'radio');
+      await phone.press(/^Kids' bike/);
+      await capture('own-reserved');
     },
   },
 ];

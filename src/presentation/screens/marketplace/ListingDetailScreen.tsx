@@ -31,7 +31,7 @@ const SAFETY_ADVICE = 'Meet in a common area such as the lobby. No payments go t
 
 const STATUS_MESSAGES: Record<ListingStatus, string | null> = {
   open: null,
-  reserved: 'Reserved for now. You can still ask to be next in line.',
+  reserved: 'The seller is holding this item. You can still message them.',
   sold: 'This item has been sold.',
   withdrawn: 'The seller has withdrawn this listing.',
 };
