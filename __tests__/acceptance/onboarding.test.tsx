@@ -1,6 +1,10 @@
+import { TERMS_VERSION } from '../../src/domain/terms';
+import { findSentLinks } from '../support/account';
 import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
 import { readDocument } from '../support/documents';
 import { launchApp } from '../support/launchApp';
+import { setAppState } from '../support/nativeModules';
+import { server } from '../support/server';
 
 const PENDING_TITLE = 'Awaiting verification by management';
 
@@ -82,4 +86,76 @@ it('tells a pending user who refreshes that they are still waiting', async () =>
   await app.press('Refresh');
 
   expect(await app.findByText('Still waiting for the office')).toBeOnTheScreen();
+});
+
+describe('community rules and privacy notice', () => {
+  it.each([
+    ['Community rules', 'Be kind'],
+    ['Privacy notice', 'What is stored'],
+  ])('opens %s from Join', async (label, heading) => {
+    const app = await launchApp(await seedAccount(await seedComplex()));
+
+    await app.press(label);
+
+    expect(await app.findByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+
+  it('requires acceptance to join', async () => {
+    const app = await launchApp(await seedAccount(await seedComplex()));
+
+    await app.press('Ask to join');
+
+    expect(await app.findByText(/^To join, agree to/)).toBeOnTheScreen();
+  });
+
+  it('records the accepted version', async () => {
+    const account = await seedAccount(await seedComplex());
+    const app = await launchApp(account);
+
+    await submitJoinForm(app);
+
+    await app.findByText(PENDING_TITLE);
+    const user = await readDocument(`users/${account.userId}`);
+    expect(user.acceptedTermsVersion).toBe(TERMS_VERSION);
+  });
+});
+
+describe('an unverified e-mail', () => {
+  const PROMPT = /^Confirm your e-mail/;
+
+  async function launchUnverifiedApplicant() {
+    const applicant = await seedResident(await seedComplex(), { status: 'pending' });
+    await server.auth.updateUser(applicant.userId, { emailVerified: false });
+    const app = await launchApp(applicant);
+    await app.findByText(PROMPT);
+    return { app, applicant };
+  }
+
+  it('can be sent the link again', async () => {
+    const { app, applicant } = await launchUnverifiedApplicant();
+
+    await app.press('Send the link again');
+
+    await app.findByText(/^Link sent/);
+    expect(await findSentLinks(applicant.email, 'VERIFY_EMAIL')).toHaveLength(1);
+  });
+
+  it('is no longer prompted for after a return from the link', async () => {
+    const { app, applicant } = await launchUnverifiedApplicant();
+
+    setAppState('background');
+    await server.auth.updateUser(applicant.userId, { emailVerified: true });
+    setAppState('active');
+
+    await app.waitForAbsence(PROMPT);
+  });
+
+  it('is checked again on Refresh', async () => {
+    const { app, applicant } = await launchUnverifiedApplicant();
+    await server.auth.updateUser(applicant.userId, { emailVerified: true });
+
+    await app.press('Refresh');
+
+    await app.waitForAbsence(PROMPT);
+  });
 });
