@@ -1,4 +1,5 @@
-import { TEST_LOGINS } from '../testLogins';
+import type { Route } from 'playwright-core';
+import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import type { Scene } from './scene';
 
 export const accountScenes: Scene[] = [
@@ -27,6 +28,16 @@ export const accountScenes: Scene[] = [
       await capture('join');
       await phone.press('Ask to join');
       await capture('join-errors');
+      await phone.getControl('Privacy notice').scrollIntoViewIfNeeded();
+      await capture('join-terms');
+      await phone.press('Community rules');
+      await capture('community-rules');
+      await phone.press('Back');
+      await phone.press('Privacy notice');
+      await capture('privacy-notice');
+      await phone.press('Back');
+      await phone.press('Account');
+      await capture('account-menu');
     },
   },
   {
@@ -53,6 +64,66 @@ export const accountScenes: Scene[] = [
       await phone.press('Close');
       await phone.press('Sign out');
       await capture('sign-out');
+      await phone.press('Cancel');
+      await capture('profile-account');
+      await phone.press(/^Office/);
+      await capture('office');
+    },
+  },
+  {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      await phone.press('Profile');
+      await phone.press(/^Office/);
+      await phone.press('Edit office details');
+      await phone.fill('Emergency number', '555-0199');
+      await phone.press('Save');
+      await capture('office-form');
+    },
+  },
+  {
+    email: 'maximiliana@example.com',
+    run: async (phone, capture) => {
+      await phone.press('Profile');
+      await capture('profile-long');
+    },
+  },
+  {
+    // Creates its own account, so that the other scenes keep theirs.
+    run: async (phone, capture) => {
+      await phone.press('Create an account');
+      await phone.fill('E-mail', 'bartholomew.featherstonehaugh@example.com');
+      await phone.fill('Password', TEST_PASSWORD);
+      await phone.press('Create account');
+      await phone.fill('Name', 'Bartholomew Featherstonehaugh');
+      await phone.press('Tower B', 'radio');
+      await phone.fill('Unit', '1204');
+      await phone.press(/^I agree/, 'switch');
+      await phone.press('Ask to join');
+      await phone.waitForText('Confirm your e-mail');
+      await capture('pending-unverified');
+
+      await phone.press('Profile');
+      await phone.press('Delete account');
+      await capture('delete-account');
+      await phone.press('Continue');
+      await phone.fill('Password', TEST_PASSWORD);
+      await capture('delete-account-password');
+      const heldRoute = new Promise<Route>(resolve => phone.page.route(/accounts:delete/, resolve));
+      await phone.press('Delete my account');
+      await phone.waitForText('Deleting your account');
+      await capture('delete-account-loading');
+      await (await heldRoute).abort();
+      await phone.waitForText("isn't fully deleted");
+      await capture('delete-account-interrupted');
+
+      await phone.page.unrouteAll();
+      await phone.press('Finish deleting');
+      await phone.press('Continue');
+      await phone.fill('Password', TEST_PASSWORD);
+      await phone.press('Delete my account');
+      await phone.waitForText('Your account has been deleted');
+      await capture('delete-account-done');
     },
   },
 ];

@@ -6,6 +6,7 @@ import {
   type AuthCredential,
 } from 'firebase/auth';
 import { callFunction } from '../../data/callFunction';
+import { revokeAppleToken } from '../../data/revokeAppleToken';
 import { withTimeout } from '../../data/timeout';
 import type {
   DeletionOptions,
@@ -82,14 +83,17 @@ export function createAccountDeletionService({ client, complexId, device }: Depe
     /** Every step is idempotent, and the Auth user goes last, so that they can always retry. */
     async deleteAccount(
       options: DeletionOptions,
-      _reauthentication: Reauthentication,
+      { appleAuthorizationCode }: Reauthentication,
     ): Promise<DeletionResult> {
       const user = await requireCurrentUser(client.auth);
       const hasAppleToken = hasSignInMethod('apple');
       const request = { ...options, complexId };
       await callFunction(client, 'deleteAccount', request, DATA_DELETION_TIMEOUT_MS);
+      const isRevoked =
+        appleAuthorizationCode !== undefined &&
+        (await revokeAppleToken(client, user, appleAuthorizationCode));
       await withTimeout(deleteUser(user));
-      return { hasUnrevokedAppleToken: hasAppleToken };
+      return { hasUnrevokedAppleToken: hasAppleToken && !isRevoked };
     },
   };
 }

@@ -9,14 +9,13 @@ import { TextField } from '../../components/forms/TextField';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollContent } from '../../components/frame/ScrollContent';
-import { IconButton } from '../../components/IconButton';
 import { SPACING } from '../../constants/layout';
 import { useComplex, useTowers } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useLiveValue } from '../../hooks/useLiveState';
 import { useAccountSession, useServices } from '../../providers/contexts';
 import { NameField, PhoneField } from '../profile/ContactFields';
-import { useConfirmSignOut } from '../profile/useConfirmSignOut';
+import { AccountMenuButton } from './AccountMenuButton';
 import { Introduction } from './Introduction';
 import { TermsField } from './TermsField';
 
@@ -26,7 +25,6 @@ export function JoinScreen() {
   const complex = useComplex();
   const towers = useTowers();
   const previous = useLiveValue(useAccountSession().membership);
-  const confirmSignOut = useConfirmSignOut();
   const form = useForm({
     draftKey: 'join',
     initialValues: {
@@ -49,7 +47,7 @@ export function JoinScreen() {
       title="Your details"
       subtitle={auth.getEmail() ?? undefined}
       leading="none"
-      trailing={<IconButton icon="logout" label="Sign out" onPress={confirmSignOut} />}
+      trailing={<AccountMenuButton />}
     />
   );
   return (

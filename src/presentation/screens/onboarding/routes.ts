@@ -1,6 +1,7 @@
 import type { RouteDefinition } from '../../navigation/types';
 import { termsRoutes } from '../profile/routes';
 import { JoinScreen } from './JoinScreen';
+import { NoMembershipScreen } from './NoMembershipScreen';
 import { PasswordResetScreen } from './PasswordResetScreen';
 import { PendingScreen } from './PendingScreen';
 import { SignInScreen } from './SignInScreen';
@@ -21,7 +22,7 @@ export const signedOutRoutes: RouteDefinition[] = [
 ];
 
 export const joinRoutes: RouteDefinition[] = [
-  { name: 'Join', component: JoinScreen },
+  { name: 'Join', component: NoMembershipScreen },
   ...termsRoutes,
 ];
 

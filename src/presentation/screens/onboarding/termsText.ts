@@ -72,7 +72,7 @@ export const PRIVACY_NOTICE: TermsText = {
       paragraphs: [
         'Your name, e-mail, tower and unit, your phone if you add one, and when you agreed to this notice. The office may also add its own list of residents, to check who lives here.',
         'What you write and upload: posts, replies, listings, lost and found items, messages, maintenance requests and reports. Photos are saved without their location.',
-        'Your settings, who you block, your notifications, which announcements you open, how often you post each day, and a code that sends alerts to your phone.',
+        'Your settings, who you block, the issues you follow, your notifications, which announcements and messages you have read, how often you post each day, and a code that sends alerts to your phone.',
       ],
     },
     {
@@ -87,7 +87,7 @@ export const PRIVACY_NOTICE: TermsText = {
       title: 'What the office sees',
       paragraphs: [
         'Your name, e-mail, phone, tower and unit, your maintenance requests, your reports, and which announcements you have opened. It keeps a record of approvals, removals and decisions on reports.',
-        "Managers can't open your private conversations in the app.",
+        "Managers can't open your private conversations. They see only the messages that one of you includes in a report.",
       ],
     },
     {
@@ -102,8 +102,8 @@ export const PRIVACY_NOTICE: TermsText = {
       icon: 'delete-outline',
       title: 'Changing and deleting it',
       paragraphs: [
-        'Change your name and phone in Profile, where you can also delete your account at any time. That removes your details, your listings, your lost and found items and the messages you sent.',
-        'Posts and replies stay as "Former resident", unless you choose to delete them too. The office keeps your maintenance requests with their tower and unit, and its records, without your name. Backups may hold a copy until they expire.',
+        'Change your name and phone in Profile, where you can also delete your account at any time. That removes your details, your settings, your listings and your lost and found items.',
+        'Posts and replies stay as "Former resident", unless you choose to delete them too. Neighbors keep the messages you sent them. The office keeps reports, its records, and your maintenance requests with their tower and unit. None of these shows your name. Backups may hold a copy until they expire.',
         'For a copy of your data, or any question, contact the office.',
       ],
     },

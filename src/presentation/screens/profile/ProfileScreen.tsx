@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useMembership, useTowerName, useUser } from '../../hooks/useAccount';
 import { useSaveSetting } from '../../hooks/useRequest';
 import { MemberContext, useServices } from '../../providers/contexts';
+import { useOpenAccountDeletion } from './deletion/useOpenAccountDeletion';
 import { NotificationPreferences } from './NotificationPreferences';
 import { useConfirmSignOut } from './useConfirmSignOut';
 
@@ -54,6 +55,7 @@ export function ProfileScreen() {
   const isMember = use(MemberContext) !== null;
   const saveSetting = useSaveSetting();
   const confirmSignOut = useConfirmSignOut();
+  const openAccountDeletion = useOpenAccountDeletion();
 
   return (
     <Screen header={<Header title="Profile" />}>
@@ -94,6 +96,12 @@ export function ProfileScreen() {
         </Section>
         <Section title="Account">
           <ListRow icon="logout" tone="neutral" title="Sign out" onPress={confirmSignOut} />
+          <ListRow
+            icon="delete-forever"
+            tone="error"
+            title="Delete account"
+            onPress={openAccountDeletion}
+          />
         </Section>
       </ScrollContent>
     </Screen>

@@ -1,0 +1,144 @@
+import { handleDeleteAccount } from '../../functions/src/accountDeletion/deleteAccount';
+import { findPersonalData, seedActiveMember, seedRosterRow } from '../support/accountDeletion';
+import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
+import { OUTSIDER_KINDS, seedCaller } from '../support/callers';
+import { buildResolvedText, seedPost } from '../support/community';
+import { findDocuments, readDocument } from '../support/documents';
+import { createHandlerContext, firestore } from '../support/server';
+
+let complex;
+
+beforeEach(async () => {
+  complex = await seedComplex();
+});
+afterEach(() => jest.restoreAllMocks());
+
+function deleteAccount({ userId }, options = {}) {
+  const data = { complexId: complex.complexId, ...options };
+  return handleDeleteAccount(createHandlerContext(), { userId, data });
+}
+
+async function countDocuments(fieldsByCollection, { userId }) {
+  const counts = {};
+  for (const [name, fieldName] of Object.entries(fieldsByCollection)) {
+    counts[name] = (await findDocuments(name, { [fieldName]: userId })).length;
+  }
+  return counts;
+}
+
+it.each(['resident', 'manager'])('leaves no personal data of a %s', async role => {
+  const { member } = await seedActiveMember(complex, { role });
+  expect((await findPersonalData(member)).length).toBeGreaterThan(15);
+
+  await deleteAccount(member);
+
+  expect(await findPersonalData(member)).toEqual([]);
+});
+
+it("deletes the member's settings and offers", async () => {
+  const { member } = await seedActiveMember(complex);
+  const fieldsByCollection = {
+    blocks: 'blockerId',
+    deviceTokens: 'userId',
+    issueFollows: 'userId',
+    listings: 'sellerId',
+    lostFoundItems: 'posterId',
+    notificationPrefs: 'userId',
+    notifications: 'userId',
+  };
+
+  await deleteAccount(member);
+
+  const counts = await countDocuments(fieldsByCollection, member);
+  expect(Object.keys(counts).filter(name => counts[name] > 0)).toEqual([]);
+});
+
+it.each([
+  [false, { posts: 1, replies: 1, messages: 1, maintenanceRequests: 1 }],
+  [true, { posts: 0, replies: 0, messages: 1, maintenanceRequests: 1 }],
+])('with shouldDeletePosts=%s, keeps %j', async (shouldDeletePosts, expectedCounts) => {
+  const { member } = await seedActiveMember(complex);
+  const fieldsByCollection = {
+    posts: 'authorId',
+    replies: 'authorId',
+    messages: 'senderId',
+    maintenanceRequests: 'residentId',
+  };
+
+  await deleteAccount(member, { shouldDeletePosts });
+
+  expect(await countDocuments(fieldsByCollection, member)).toEqual(expectedCounts);
+});
+
+it('replaces a mention of the member, and keeps the mention after it', async () => {
+  const member = await seedResident(complex, { displayName: 'Ana Ruiz' });
+  const neighbor = await seedResident(complex, { displayName: 'Bo Chen' });
+  const post = await seedPost(neighbor, buildResolvedText('@Ana Ruiz, @Bo Chen', member, neighbor));
+
+  await deleteAccount(member);
+
+  const expectedFields = buildResolvedText('@Former resident, @Bo Chen', neighbor);
+  expect(await readDocument(`posts/${post.id}`)).toEqual({ ...post, ...expectedFields });
+});
+
+it('finishes when retried after a failure that followed the deletion of the membership', async () => {
+  const { member } = await seedActiveMember(complex);
+  jest.spyOn(firestore, 'doc').mockImplementation(path => {
+    if (path.startsWith('complexes/')) {
+      throw new Error('Injected failure');
+    }
+    return Object.getPrototypeOf(firestore).doc.call(firestore, path);
+  });
+  await expect(deleteAccount(member)).rejects.toThrow('Injected failure');
+  jest.restoreAllMocks();
+
+  await deleteAccount(member);
+
+  expect(await findPersonalData(member)).toEqual([]);
+});
+
+it('succeeds again after it has completed', async () => {
+  const member = await seedResident(complex);
+  await deleteAccount(member);
+
+  await expect(deleteAccount(member)).resolves.toBeUndefined();
+});
+
+it.each(OUTSIDER_KINDS)('deletes only the caller, for a %s user', async kind => {
+  const caller = await seedCaller(complex, kind);
+  await seedManager({ ...complex, complexId: caller.complexId });
+  const neighbor = await seedResident(complex);
+
+  await deleteAccount(caller, { userId: neighbor.userId });
+
+  expect(await readDocument(`users/${caller.userId}`)).toBeNull();
+  expect(await readDocument(`users/${neighbor.userId}`)).not.toBeNull();
+});
+
+it('refuses the last manager, and deletes nothing', async () => {
+  const manager = await seedManager(complex);
+
+  await expect(deleteAccount(manager)).rejects.toMatchObject({ code: 'failed-precondition' });
+
+  expect(await readDocument(`memberships/${manager.userId}`)).not.toBeNull();
+});
+
+describe('the roster row of a user without a membership', () => {
+  it('is deleted when their e-mail is verified', async () => {
+    const account = await seedAccount(complex);
+    const { id } = await seedRosterRow(account);
+
+    await deleteAccount(account);
+
+    expect(await readDocument(`roster/${id}`)).toBeNull();
+  });
+
+  it('is kept when their e-mail is not verified', async () => {
+    const account = await seedAccount(complex, { emailVerified: false });
+    const { id } = await seedRosterRow(account);
+
+    await deleteAccount(account);
+
+    expect(await readDocument(`roster/${id}`)).not.toBeNull();
+  });
+});
