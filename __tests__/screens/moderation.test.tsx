@@ -24,6 +24,94 @@ async function openQueue() {
   return app;
 }
 
+async function openPostMenu(member) {
+  const app = await launchApp(member);
+  await app.press('Community', 'tab');
+  await app.press("Options for Sam Ortiz's post");
+  return app;
+}
+
+describe("the menu of a neighbor's post", () => {
+  let post;
+  beforeEach(async () => {
+    post = await seedPost(author, { text: 'Buy now' });
+  });
+
+  it('sends a report with its reason and details', async () => {
+    const app = await openPostMenu(resident);
+
+    await app.press('Report');
+    await app.press('Harassment', 'radio');
+    await app.fill('Details', ' Every day. ');
+    await app.press('Send report');
+
+    await app.findByText('Report sent to the office');
+    expect(await findDocuments('reports', { targetId: post.id })).toMatchObject([
+      { reason: 'harassment', note: 'Every day.' },
+    ]);
+  });
+
+  it('asks for a missing reason', async () => {
+    const app = await openPostMenu(resident);
+
+    await app.press('Report');
+    await app.press('Send report');
+
+    expect(await app.findByText('Choose a reason.')).toBeOnTheScreen();
+  });
+
+  it('tells a resident who has already reported it', async () => {
+    await seedReport(resident, post);
+    const app = await openPostMenu(resident);
+
+    await app.press('Report');
+    await app.press('Spam or scam', 'radio');
+    await app.press('Send report');
+
+    expect(await app.findByText("You've already reported this")).toBeOnTheScreen();
+  });
+
+  it("blocks the author, which removes the author's post from the feed", async () => {
+    const app = await openPostMenu(resident);
+
+    await app.press('Block');
+    await app.press('Block neighbor');
+
+    await app.findByText('Neighbor blocked');
+    await app.waitForAbsence('Buy now');
+  });
+
+  it('does not offer Hide to a resident', async () => {
+    const app = await openPostMenu(resident);
+
+    await app.findByRole('button', { name: 'Report' });
+
+    expect(app.queryByRole('button', { name: 'Hide' })).toBeNull();
+  });
+
+  it('lets a manager hide it, which its author sees', async () => {
+    const authorApp = await launchApp(author);
+    await authorApp.press('Community', 'tab');
+    const app = await openPostMenu(await seedManager(complex));
+
+    await app.press('Hide');
+    await app.press('Hide from neighbors');
+
+    expect(await authorApp.findByText(/^Removed by management/)).toBeOnTheScreen();
+  });
+});
+
+it('lets a manager restore a removed post', async () => {
+  const post = await seedPost(author, { hidden: true, isRemoved: true });
+  const app = await openPostMenu(await seedManager(complex));
+
+  await app.press('Restore');
+  await app.press('Show again');
+
+  await app.findByText('Visible to neighbors again');
+  expect(await readDocument(`posts/${post.id}`)).toMatchObject({ hidden: false });
+});
+
 describe('the report queue', () => {
   it('groups the reports on one target', async () => {
     const post = await seedPost(author, { text: 'Buy now' });

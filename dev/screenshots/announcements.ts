@@ -51,4 +51,38 @@ export const announcementScenes: Scene[] = [
       await capture('form-confirmation');
     },
   },
+  {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      await phone.press(/^Urgent · Water off/);
+      await phone.waitForText('Read by');
+      await capture('alert-reach');
+      await phone.press(/^Remind/);
+      await capture('reminder-confirmation');
+      await phone.press('Cancel');
+      await phone.press('Mark as resolved');
+      await capture('resolution-form');
+      await phone.press('Close sheet');
+      await phone.press('Announcement options');
+      await capture('options');
+      await phone.press('Correct');
+      await capture('correction-form');
+      await phone.press('Close');
+      await phone.press('Back');
+      await phone.press(/^Resolved · Elevators/);
+      await phone.waitForText('Read by');
+      await capture('resolved-reach');
+      await phone.press(/^Tower D/);
+      await phone.waitForText('Nobody in the unit');
+      await capture('unread-units');
+      await phone.press('Back');
+      await phone.press(/^Tower A/);
+      await phone.waitForText('Someone else');
+      await capture('unread-units-partial');
+      await phone.press('Back');
+      await phone.press(/^Tower B/);
+      await phone.waitForText('Everyone has read it');
+      await capture('unread-units-empty');
+    },
+  },
 ];

@@ -5,7 +5,7 @@ import type { Announcement } from '../../src/domain/announcement';
 import { getHoursAgo, writeDemoDocument, writeDemoImages } from './demoContext';
 
 type DemoAnnouncement = Pick<Announcement, 'id' | 'title' | 'body'> &
-  Partial<Pick<Announcement, 'urgency' | 'towerIds' | 'pinned'>> & {
+  Partial<Pick<Announcement, 'urgency' | 'towerIds' | 'pinned' | 'resolutionNote'>> & {
     ageHours: number;
     illustrations?: string[];
     readerIds?: string[];
@@ -26,6 +26,15 @@ const ANNOUNCEMENTS: DemoAnnouncement[] = [
     body: 'Please clear your balcony by Monday. The crew starts with Tower A and finishes with Tower D on Friday.',
     ageHours: 75,
     readerIds: ['maria', 'daniel'],
+  },
+  {
+    id: 'elevators',
+    title: 'Elevators are out of service',
+    body: 'A power fault has stopped the elevators in every tower. Call the office if you can’t use the stairs.',
+    urgency: 'urgent',
+    resolutionNote: 'All elevators are running again. Thank you for your patience.',
+    ageHours: 52,
+    readerIds: ['maria', 'marcus', 'daniel', 'noor', 'priya', 'li'],
   },
   {
     id: 'pool',
@@ -57,6 +66,7 @@ export async function seedAnnouncements(context: ServerContext): Promise<void> {
       authorId: owner.uploaderId,
       imageUrls: await writeDemoImages(context, owner, illustrations),
       createdAt: getHoursAgo(ageHours),
+      ...(fields.resolutionNote && { resolvedAt: getHoursAgo(ageHours - 2), resolverId: 'elena' }),
     });
     for (const userId of readerIds) {
       const membership = await context.firestore.doc(`memberships/${userId}`).get();

@@ -1,6 +1,14 @@
 import { array, boolean, object, type InferType } from 'yup';
 import type { Membership } from './membership';
-import { defineDocument, defineImageList, defineRequiredText, field, idSchema } from './schema';
+import {
+  defineDocument,
+  defineImageList,
+  defineOptionalText,
+  defineRequiredText,
+  field,
+  idSchema,
+} from './schema';
+import { MINUTE_MS } from './time';
 
 export const ANNOUNCEMENT_LIMITS = {
   maxTitleLength: 120,
@@ -8,10 +16,14 @@ export const ANNOUNCEMENT_LIMITS = {
   maxImageCount: 4,
   /** The most values that a Firestore `in` filter takes. */
   maxTowerCount: 30,
+  maxResolutionNoteLength: 300,
 };
 
 /** The app loads this many of a member's most recent reads. */
 export const RECENT_READ_COUNT = 100;
+
+/** The shortest time between two reminders of one alert. */
+export const REMINDER_INTERVAL_MS = 5 * MINUTE_MS;
 
 export const URGENCIES = ['normal', 'urgent'] as const;
 export type Urgency = (typeof URGENCIES)[number];
@@ -26,6 +38,12 @@ export const announcementSchema = defineDocument({
   pinned: field.flag,
   imageUrls: field.textList,
   createdAt: field.time,
+  // The server adds these after publication, so a stored announcement may lack them.
+  editedAt: field.optionalTime,
+  remindedAt: field.optionalTime,
+  resolvedAt: field.optionalTime,
+  resolverId: field.optionalText,
+  resolutionNote: field.optionalText,
 });
 export type Announcement = InferType<typeof announcementSchema>;
 
@@ -48,6 +66,24 @@ export const announcementInputSchema = object({
   photoUris: defineImageList(ANNOUNCEMENT_LIMITS.maxImageCount),
 });
 export type AnnouncementInput = InferType<typeof announcementInputSchema>;
+
+/** The urgency and the towers cannot be corrected: they decided who was notified. */
+export const correctionInputSchema = announcementInputSchema.pick(['title', 'body', 'photoUris']);
+export type CorrectionInput = InferType<typeof correctionInputSchema>;
+
+export const resolutionInputSchema = object({
+  note: defineOptionalText(ANNOUNCEMENT_LIMITS.maxResolutionNoteLength),
+});
+
+export function isActiveAlert(announcement: Announcement): boolean {
+  return announcement.urgency === 'urgent' && !announcement.resolvedAt;
+}
+
+export function isReminderAllowed(announcement: Announcement, now: number): boolean {
+  return (
+    isActiveAlert(announcement) && now >= (announcement.remindedAt ?? 0) + REMINDER_INTERVAL_MS
+  );
+}
 
 type Reader = Pick<Membership, 'userId' | 'towerId' | 'approvedAt'>;
 
@@ -75,7 +111,7 @@ export function isUnread(
 /** Whether the announcement interrupts `reader` on every tab while it is unread. */
 export function isAlertFor(announcement: Announcement, reader: Reader): boolean {
   return (
-    announcement.urgency === 'urgent' &&
+    isActiveAlert(announcement) &&
     isInAudience(announcement, reader.towerId) &&
     announcement.createdAt >= (reader.approvedAt ?? 0)
   );

@@ -9,6 +9,7 @@ import {
   where,
   type QueryFilterConstraint,
 } from 'firebase/firestore';
+import { callFunction } from '../../data/callFunction';
 import { memberships } from '../../data/collections/accounts';
 import { announcementReads, announcements } from '../../data/collections/announcements';
 import { createDocumentSource } from '../../data/live/documentSource';
@@ -20,9 +21,11 @@ import {
   type Announcement,
   type AnnouncementInput,
   type AnnouncementRead,
+  type CorrectionInput,
 } from '../../domain/announcement';
 import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSource';
 import type { MemberDependencies } from '../dependencies';
+import { createAnnouncementReachService } from './announcementReach.service';
 import { createPhotosService } from './photos.service';
 
 export function createAnnouncementsService(dependencies: MemberDependencies) {
@@ -35,6 +38,8 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
   );
 
   return {
+    ...createAnnouncementReachService(dependencies),
+
     watchAnnouncements(): ListSource<Announcement> {
       const filter = member.role === 'manager' ? and(inComplex) : and(inComplex, inOwnTower);
       return createListSource({
@@ -113,6 +118,33 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
           createdAt: serverTimestamp(),
         }),
       );
+    },
+
+    correctAnnouncement(announcementId: string, input: CorrectionInput): Promise<void> {
+      const { title, body, photoUris: uris } = input;
+      const attachments = { kind: 'announcements', parentId: announcementId, uris } as const;
+      return photos.saveWithPhotos(attachments, imageUrls =>
+        callFunction(client, 'updateAnnouncement', {
+          announcementId,
+          correction: { title, body, imageUrls },
+        }),
+      );
+    },
+
+    setPinned(announcementId: string, pinned: boolean): Promise<void> {
+      return callFunction(client, 'updateAnnouncement', { announcementId, pinned });
+    },
+
+    deleteAnnouncement(announcementId: string): Promise<void> {
+      return callFunction(client, 'deleteAnnouncement', { announcementId });
+    },
+
+    sendAlertReminder(announcementId: string): Promise<void> {
+      return callFunction(client, 'sendAlertReminder', { announcementId });
+    },
+
+    resolveAlert(announcementId: string, note: string): Promise<void> {
+      return callFunction(client, 'resolveAlert', { announcementId, note });
     },
   };
 }

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { UnreadDot } from '../../components/UnreadDot';
 import { SPACING } from '../../constants/layout';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { UrgentStrip } from './UrgentStrip';
+import { getAlertStatusLabel, UrgentStrip } from './UrgentStrip';
 import { useAudienceLabel } from './useAudienceLabel';
 
 interface AnnouncementCardProps {
@@ -35,7 +35,12 @@ export const AnnouncementCard = memo(function AnnouncementCardView(props: Announ
       {sectionTitle && <SectionTitle>{sectionTitle}</SectionTitle>}
       <Card
         isFlush
-        label={joinDetails(isUnread && 'Unread', isUrgent && 'Urgent', title, age)}
+        label={joinDetails(
+          isUnread && 'Unread',
+          isUrgent && getAlertStatusLabel(announcement),
+          title,
+          age,
+        )}
         onPress={() => navigate('AnnouncementDetail', { announcementId: id })}
       >
         {isUrgent && <UrgentStrip announcement={announcement} />}
@@ -48,7 +53,7 @@ export const AnnouncementCard = memo(function AnnouncementCardView(props: Announ
             {isUnread && <UnreadDot />}
           </Row>
           <Text isSecondary numberOfLines={2}>
-            {buildExcerpt(body, 200)}
+            {buildExcerpt(announcement.resolutionNote ?? body, 200)}
           </Text>
           {!isUrgent && (
             <Text variant="caption" isSecondary style={styles.byline}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Announcement } from '../../../domain/announcement';
+import { isActiveAlert, type Announcement } from '../../../domain/announcement';
 import { joinDetails } from '../../../domain/text';
 import { formatDateTime } from '../../../domain/time';
 import { Badge } from '../../components/Badge';
@@ -7,16 +7,19 @@ import { Card } from '../../components/Card';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollContent } from '../../components/frame/ScrollContent';
+import { Notice } from '../../components/Notice';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { Column, Row } from '../../components/Stack';
-import { DocumentFallback } from '../../components/states/DocumentFallback';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { useMember } from '../../hooks/useAccount';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useViewedTarget } from '../../hooks/useViewedTarget';
 import { useRouteParams } from '../../navigation/types';
-import { useMemberServices } from '../../providers/contexts';
+import { AnnouncementLoader } from './AnnouncementLoader';
+import { AnnouncementOptionsButton } from './AnnouncementOptionsButton';
+import { ReachCard } from './ReachCard';
+import { ResolveAlertButton } from './ResolveAlertButton';
 import { UrgentStrip } from './UrgentStrip';
 import { useMarkAnnouncementRead } from './useAnnouncementReads';
 import { useAudienceLabel } from './useAudienceLabel';
@@ -24,12 +27,24 @@ import { useAudienceLabel } from './useAudienceLabel';
 const TITLE = 'Announcement';
 
 function AnnouncementDetail({ announcement }: { announcement: Announcement }) {
-  const publishedAt = formatDateTime(announcement.createdAt, useTimeContext());
+  const { createdAt, editedAt, resolutionNote } = announcement;
+  const { isManager } = useMember();
+  const time = useTimeContext();
   const audienceLabel = useAudienceLabel()(announcement.towerIds);
   const isUrgent = announcement.urgency === 'urgent';
   useMarkAnnouncementRead(announcement.id);
   return (
-    <Screen header={<Header title={TITLE} />}>
+    <Screen
+      header={
+        <Header
+          title={TITLE}
+          trailing={isManager && <AnnouncementOptionsButton announcement={announcement} />}
+        />
+      }
+      footer={
+        isManager && isActiveAlert(announcement) && <ResolveAlertButton alert={announcement} />
+      }
+    >
       <ScrollContent>
         <Card isFlush>
           {isUrgent && <UrgentStrip announcement={announcement} />}
@@ -39,17 +54,24 @@ function AnnouncementDetail({ announcement }: { announcement: Announcement }) {
                 {announcement.title}
               </Text>
               <Text variant="caption" isSecondary>
-                {joinDetails('Management', publishedAt)}
+                {joinDetails('Management', formatDateTime(createdAt, time))}
               </Text>
+              {editedAt ? (
+                <Text variant="caption" isSecondary>
+                  {joinDetails('Corrected', formatDateTime(editedAt, time))}
+                </Text>
+              ) : null}
             </Column>
             <Row gap="sm" isWrapping>
               {announcement.pinned && <Badge label="Pinned" tone="info" icon="push-pin" />}
               <Badge label={audienceLabel} tone="neutral" icon="apartment" />
             </Row>
+            {resolutionNote ? <Notice tone="success" message={resolutionNote} /> : null}
             <Text selectable>{announcement.body}</Text>
             <PhotoGrid uris={announcement.imageUrls} />
           </Column>
         </Card>
+        {isManager && <ReachCard announcement={announcement} />}
       </ScrollContent>
     </Screen>
   );
@@ -57,16 +79,12 @@ function AnnouncementDetail({ announcement }: { announcement: Announcement }) {
 
 export function AnnouncementDetailScreen() {
   const { announcementId } = useRouteParams<'AnnouncementDetail'>();
-  const { announcements } = useMemberServices();
-  const document = useLiveDocument(announcements.watchAnnouncement(announcementId));
   useViewedTarget(announcementId);
-  return document.row ? (
-    <AnnouncementDetail announcement={document.row} />
-  ) : (
-    <DocumentFallback
+  return (
+    <AnnouncementLoader
+      announcementId={announcementId}
       title={TITLE}
-      document={document}
-      unavailableMessage="The office has removed this announcement."
+      renderScreen={announcement => <AnnouncementDetail announcement={announcement} />}
     />
   );
 }

@@ -10,7 +10,6 @@ import { formatCount } from '../../../domain/text';
 import { Chip, ChipGroup, type Option } from '../../components/Chips';
 import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { TextField } from '../../components/forms/TextField';
 import { SwitchRow } from '../../components/ListRow';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -20,6 +19,7 @@ import { useRequest } from '../../hooks/useRequest';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
+import { AnnouncementTextFields } from './AnnouncementTextFields';
 import { useAudienceLabel } from './useAudienceLabel';
 
 const INITIAL_VALUES: AnnouncementInput = {
@@ -84,21 +84,7 @@ export function AnnouncementFormScreen() {
       submitLabel="Publish"
       isLoading={audienceRequest.isRunning}
     >
-      <TextField
-        {...form.getFieldProps('title')}
-        label="Title"
-        lengthLimit={ANNOUNCEMENT_LIMITS.maxTitleLength}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.focusField('body')}
-      />
-      <TextField
-        {...form.getFieldProps('body')}
-        label="Message"
-        placeholder="What is happening, when, and what residents should do"
-        lengthLimit={ANNOUNCEMENT_LIMITS.maxBodyLength}
-        multiline
-      />
+      <AnnouncementTextFields form={form} />
       <Field label="Urgency" hint={URGENCY_HINTS[urgency]}>
         <SegmentedControl
           options={URGENCY_OPTIONS}

@@ -10,19 +10,25 @@ import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useAudienceLabel } from './useAudienceLabel';
 
-/** The red top edge of an urgent announcement's card. */
+export function getAlertStatusLabel({ resolvedAt }: Announcement): string {
+  return resolvedAt ? 'Resolved' : 'Urgent';
+}
+
+/** The top edge of an urgent announcement's card: red, then green once it is resolved. */
 export function UrgentStrip({ announcement }: { announcement: Announcement }) {
-  const { fill, text } = useColors().urgent;
+  const { resolvedAt, createdAt } = announcement;
+  const colors = useColors();
+  const { fill, text } = resolvedAt ? colors.tones.success : colors.urgent;
   const audienceLabel = useAudienceLabel()(announcement.towerIds);
   const time = useTimeContext();
   return (
     <Row gap="sm" style={[styles.strip, { backgroundColor: fill }]}>
-      <Icon name="warning" size={18} color={text} />
+      <Icon name={resolvedAt ? 'check-circle' : 'warning'} size={18} color={text} />
       <Text variant="captionStrong" color={text} numberOfLines={1} style={styles.audience}>
-        {joinDetails('Urgent', audienceLabel)}
+        {joinDetails(getAlertStatusLabel(announcement), audienceLabel)}
       </Text>
       <Text variant="caption" color={text}>
-        {formatAge(announcement.createdAt, time)}
+        {formatAge(resolvedAt ?? createdAt, time)}
       </Text>
     </Row>
   );

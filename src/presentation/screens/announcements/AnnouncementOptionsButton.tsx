@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Announcement } from '../../../domain/announcement';
+import { IconButton } from '../../components/IconButton';
+import { useRequest } from '../../hooks/useRequest';
+import { useToast } from '../../hooks/useToast';
+import { useMemberServices } from '../../providers/contexts';
+import { useSheet } from '../../providers/SheetProvider';
+
+export function AnnouncementOptionsButton({ announcement }: { announcement: Announcement }) {
+  const { id, pinned } = announcement;
+  const { navigate, goBack } = useNavigation();
+  const { announcements } = useMemberServices();
+  const { showActions, confirmAction } = useSheet();
+  const showToast = useToast();
+  const { runRequest, isRunning } = useRequest();
+
+  async function togglePin(): Promise<void> {
+    await announcements.setPinned(id, !pinned);
+    showToast(pinned ? 'Announcement unpinned' : 'Announcement pinned');
+  }
+
+  function confirmDeletion(): void {
+    confirmAction({
+      title: 'Delete this announcement?',
+      message:
+        "It disappears for everyone, with its notifications and the record of who read it. This can't be undone.",
+      confirmLabel: 'Delete announcement',
+      isDestructive: true,
+      onConfirm: async () => {
+        await announcements.deleteAnnouncement(id);
+        showToast('Announcement deleted');
+        goBack();
+      },
+    });
+  }
+
+  function showOptions(): void {
+    showActions(announcement.title, [
+      {
+        label: 'Correct',
+        icon: 'edit',
+        onPress: () => navigate('AnnouncementCorrection', { announcementId: id }),
+      },
+      {
+        label: pinned ? 'Unpin' : 'Pin to the top',
+        icon: 'push-pin',
+        onPress: () => runRequest(togglePin),
+      },
+      { label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress: confirmDeletion },
+    ]);
+  }
+
+  return (
+    <IconButton
+      icon="more-vert"
+      label="Announcement options"
+      isDisabled={isRunning}
+      onPress={showOptions}
+    />
+  );
+}
