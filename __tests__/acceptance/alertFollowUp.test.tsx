@@ -99,7 +99,7 @@ it('shows a correction to a resident who has the alert open', async () => {
   const residentApp = await openAlert(reader);
   const app = await openAlert(manager);
 
-  await chooseOption(app, 'Correct');
+  await chooseOption(app, 'Make a correction');
   await app.fill('Title', 'Water off until 4 PM');
   await app.press('Save correction');
 

@@ -65,7 +65,7 @@ export const announcementScenes: Scene[] = [
       await phone.press('Close sheet');
       await phone.press('Announcement options');
       await capture('options');
-      await phone.press('Correct');
+      await phone.press('Make a correction');
       await capture('correction-form');
       await phone.press('Close');
       await phone.press('Back');

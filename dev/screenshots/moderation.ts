@@ -54,6 +54,15 @@ export const moderationScenes: Scene[] = [
       await capture('queue-listing');
       await phone.getControl(/as handled$/).scrollIntoViewIfNeeded();
       await capture('queue-conversation');
+      await phone.press(/as handled$/);
+      await phone.press('Mark as handled');
+      await phone.press(/^Dismiss reports on Maximiliana/);
+      await capture('dismiss-confirmation');
+      await phone.press('Dismiss reports');
+      await phone.press("Hide Sam Ortiz's post");
+      await phone.press('Hide from neighbors');
+      await phone.waitForText('Nothing to review');
+      await capture('queue-empty');
     },
   },
 ];

@@ -37,7 +37,7 @@ export function AnnouncementOptionsButton({ announcement }: { announcement: Anno
   function showOptions(): void {
     showActions(announcement.title, [
       {
-        label: 'Correct',
+        label: 'Make a correction',
         icon: 'edit',
         onPress: () => navigate('AnnouncementCorrection', { announcementId: id }),
       },
@@ -52,7 +52,7 @@ export function AnnouncementOptionsButton({ announcement }: { announcement: Anno
 
   return (
     <IconButton
-      icon="more-vert"
+      icon="more-horiz"
       label="Announcement options"
       isDisabled={isRunning}
       onPress={showOptions}

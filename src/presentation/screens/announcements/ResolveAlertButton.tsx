@@ -11,13 +11,11 @@ import { useForm } from '../../hooks/useForm';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
-import { useAudienceLabel } from './useAudienceLabel';
 
 function ResolutionForm({ alert }: { alert: Announcement }) {
   const { announcements } = useMemberServices();
   const { closeSheet } = useSheet();
   const showToast = useToast();
-  const audienceLabel = useAudienceLabel()(alert.towerIds);
   const form = useForm({
     draftKey: `resolution:${alert.id}`,
     initialValues: { note: '' },
@@ -31,7 +29,7 @@ function ResolutionForm({ alert }: { alert: Announcement }) {
   return (
     <>
       <Text isSecondary>
-        This clears the red banner and notifies: {audienceLabel}. It can't be undone.
+        This clears the red banner and tells everyone who got the alert. It can't be undone.
       </Text>
       <TextField
         {...form.getFieldProps('note')}
