@@ -37,6 +37,7 @@ it('imports 2,000 rows, then approves 600 matches in one action with progress', 
     await manager.press('Approve now');
     await manager.waitForText(/^[1-9]\d+ of 600$/);
     await manager.waitForText('600 residents approved');
+    await manager.waitForText('Nobody is waiting');
 
     const filters = { complexId: complex.complexId, status: 'approved', role: 'resident' };
     expect(await findDocuments('memberships', filters)).toHaveLength(600);

@@ -81,9 +81,11 @@ export function createMembersService({ client, complexId }: MemberDependencies) 
       applications: Application[],
       onProgress: (doneCount: number) => void,
     ): Promise<number> {
+      // The queue lists the newest first. From its end, the watched page is not refilled per chunk.
+      const oldestFirst = [...applications].reverse();
       let doneCount = 0;
       let approvedCount = 0;
-      for (const chunk of splitIntoChunks(applications, VERIFICATION_LIMITS.approvalChunkSize)) {
+      for (const chunk of splitIntoChunks(oldestFirst, VERIFICATION_LIMITS.approvalChunkSize)) {
         approvedCount += await callFunction<number>(client, 'approveApplicants', {
           applications: chunk.map(({ userId, towerId, unit }) => ({ userId, towerId, unit })),
         });
