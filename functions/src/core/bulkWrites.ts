@@ -7,6 +7,8 @@ import {
 } from 'firebase-admin/firestore';
 import { getErrorCode } from '../../../src/domain/errors';
 
+const MAX_DELETE_ATTEMPT_COUNT = 5;
+
 export interface NewDocument {
   reference: DocumentReference;
   data: DocumentData;
@@ -34,6 +36,8 @@ export async function createMissingDocuments(
 export async function deleteMatchingDocuments(query: Query): Promise<void> {
   const snapshot = await query.select().get();
   const writer = query.firestore.bulkWriter();
+  // A deletion is idempotent, so one with an unknown outcome is safe to retry too.
+  writer.onWriteError(error => error.failedAttempts < MAX_DELETE_ATTEMPT_COUNT);
   const deletions = snapshot.docs.map(document => writer.delete(document.ref));
   await Promise.all([...deletions, writer.close()]);
 }

@@ -10,6 +10,8 @@ export function createConnectionService({ client, device }: Dependencies) {
   }
 
   return {
+    reconnectDatabase,
+
     /** Reports the network's state, and reconnects when the network or the app comes back. */
     monitorConnection(listener: (isConnected: boolean) => void): Unsubscribe {
       let wasConnected = true;

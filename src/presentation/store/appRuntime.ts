@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { createServices } from '../../infrastructure/services/createServices';
-import { createConnectionStore } from './connection.store';
+import { createConnectionStore, reconnectWhileOffline } from './connection.store';
 import { createSessionStore } from './session.store';
 import { createToastStore } from './toast.store';
 
@@ -14,9 +14,14 @@ export function createAppRuntime(dependencies: Dependencies) {
   function startRuntime(): Unsubscribe {
     const { setNetworkConnected } = connection.getState();
     const stopConnectionMonitor = services.connection.monitorConnection(setNetworkConnected);
+    const stopReconnecting = reconnectWhileOffline(
+      connection,
+      services.connection.reconnectDatabase,
+    );
     const stopSession = session.getState().startSession();
     return () => {
       stopConnectionMonitor();
+      stopReconnecting();
       stopSession();
     };
   }

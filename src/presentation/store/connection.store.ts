@@ -1,4 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
+
+const INITIAL_RECONNECT_DELAY_MS = 4_000;
+const MAX_RECONNECT_DELAY_MS = 60_000;
 
 export interface ConnectionState {
   /** The device has no network, or a subscription is not getting an answer. */
@@ -42,4 +46,32 @@ export function createConnectionStore(): ConnectionStore {
       recordSavedAt: time => set({ savedAt: Math.max(time, get().savedAt ?? 0) }),
     };
   });
+}
+
+/** A stream can hang without failing. The delay grows, so that a slow link has time to answer. */
+export function reconnectWhileOffline(
+  connection: ConnectionStore,
+  reconnect: () => void,
+): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleReconnection(delayMs: number): void {
+    timer = setTimeout(() => {
+      reconnect();
+      scheduleReconnection(Math.min(delayMs * 3, MAX_RECONNECT_DELAY_MS));
+    }, delayMs);
+  }
+
+  const unsubscribe = connection.subscribe((current, previous) => {
+    if (current.isOffline !== previous.isOffline) {
+      clearTimeout(timer);
+      if (current.isOffline) {
+        scheduleReconnection(INITIAL_RECONNECT_DELAY_MS);
+      }
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

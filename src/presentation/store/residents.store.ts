@@ -13,6 +13,8 @@ const cacheSchema = array(residentProfileSchema).defined();
 export interface ResidentsState {
   /** Null for a user who is no longer a member; absent until loaded. */
   profiles: Record<string, ResidentProfile | null>;
+  /** Changes after each failed request, so that whoever still needs a profile asks again. */
+  failureCount: number;
   /** Loads the profile, in one batch with the others that this render requests. */
   requestProfile(userId: string): void;
   storeProfiles(profiles: Record<string, ResidentProfile | null>): void;
@@ -43,13 +45,14 @@ export function createResidentsStore(
         const entries = userIds.map(id => [id, profiles.find(other => other.id === id) ?? null]);
         get().storeProfiles(Object.fromEntries(entries));
       } catch {
-        // The next request for these ids tries again.
         userIds.forEach(userId => requestTimes.delete(userId));
+        set({ failureCount: get().failureCount + 1 });
       }
     }
 
     return {
       profiles: readCachedProfiles(cache),
+      failureCount: 0,
       requestProfile: userId => {
         if (Date.now() - (requestTimes.get(userId) ?? 0) < REFRESH_INTERVAL_MS) {
           return;

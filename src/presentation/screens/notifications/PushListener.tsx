@@ -23,7 +23,7 @@ export function PushListener() {
 
   useEffect(() => {
     function showPush(received: Push): void {
-      const isHomeVisible = navigation.getState()?.index === 0;
+      const isHomeVisible = (navigation.getState()?.index ?? 0) === 0;
       const isAlreadyVisible =
         received.targetId === activity.getState().viewedTargetId ||
         (received.isUrgent && isHomeVisible);
