@@ -1,5 +1,6 @@
 import { createId } from '../../src/domain/ids';
-import { writeDocument } from './documents';
+import { getCalendarDate } from '../../src/domain/time';
+import { readDocument, writeDocument } from './documents';
 
 function buildContent({ complexId, userId }) {
   return {
@@ -44,4 +45,11 @@ export function buildResolvedText(text, ...members) {
     mentions: members.map(member => buildMention(text, member)),
     mentionUserIds: members.map(member => member.userId),
   };
+}
+
+/** Makes the server count `count` posts or listings of `member` today. */
+export async function seedPublicationCount({ complexId, userId }, count) {
+  const { timezone } = await readDocument(`complexes/${complexId}`);
+  const path = `dailyCounters/${userId}_publications_${getCalendarDate(Date.now(), timezone)}`;
+  await writeDocument(path, { complexId, userId, count });
 }
