@@ -165,6 +165,14 @@ describe('deleting a post', () => {
   });
 });
 
+it('deletes the notifications of a post that a manager removes', async () => {
+  const post = await createPost(buildResolvedText('Hi @Sam Ortiz', sam));
+
+  await updateContent('posts', post, { hidden: true, isRemoved: true });
+
+  expect(await findNotifications(sam)).toEqual([]);
+});
+
 describe('a reply', () => {
   let post;
 

@@ -51,6 +51,16 @@ describe('a new post', () => {
     expect(await app.findByText('<b>hi</b> 👋🏽 مرحبا')).toBeOnTheScreen();
   });
 
+  it('mentions a name typed in full, with the suggestions closed', async () => {
+    await seedResident(complex, { displayName: 'Li Wei' });
+    const app = await writePost('Thanks @li wei');
+
+    await app.press('Close suggestions');
+    await app.press('Post');
+
+    expect(await app.findByRole('link', { name: '@Li Wei' })).toBeOnTheScreen();
+  });
+
   it('is restored after a restart', async () => {
     const firstRun = await writePost('Half a thought');
     await firstRun.findByText('Draft saved');

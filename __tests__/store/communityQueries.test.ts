@@ -27,7 +27,10 @@ function createService() {
 }
 
 async function seedDocuments(collectionName, count, buildDocument) {
-  for (const ids of splitIntoChunks(Array.from({ length: count }, () => createId()), BATCH_SIZE)) {
+  for (const ids of splitIntoChunks(
+    Array.from({ length: count }, () => createId()),
+    BATCH_SIZE,
+  )) {
     const batch = firestore.batch();
     ids.forEach(id => batch.set(firestore.doc(`${collectionName}/${id}`), buildDocument(id)));
     await batch.commit();

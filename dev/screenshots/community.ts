@@ -38,6 +38,7 @@ export const communityScenes: Scene[] = [
       await phone.fill('Write a reply', 'Count on us, @ma');
       await phone.getControl(/^Mention Marcus/).waitFor();
       await capture('reply-suggestions');
+      await phone.press('Close suggestions');
       await phone.press("Options for María García's reply");
       await capture('own-menu');
       await phone.press(/^Edit reply/);

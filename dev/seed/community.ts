@@ -1,6 +1,9 @@
+import { handleReplyWritten } from '../../functions/src/community/replyWritten';
 import type { ServerContext } from '../../functions/src/core/context';
+import { readRow } from '../../functions/src/core/documents';
 import type { Category } from '../../src/domain/category';
 import { getMentionUserIds } from '../../src/domain/mention';
+import type { Reply } from '../../src/domain/post';
 import { getHoursAgo, writeDemoDocument, writeDemoImages } from './demoContext';
 
 interface DemoContent {
@@ -149,6 +152,15 @@ async function seedPost(context: ServerContext, post: DemoPost): Promise<void> {
   }
 }
 
+/** Gives the resident's test login a mention and a reply under Notifications. */
+async function seedNotifications(context: ServerContext): Promise<void> {
+  for (const id of ['bakery0', 'pianoTuner1']) {
+    const after = await readRow<Reply>(context.firestore.doc(`replies/${id}`));
+    await handleReplyWritten(context, { id, before: null, after });
+  }
+}
+
 export async function seedCommunity(context: ServerContext): Promise<void> {
   await Promise.all(POSTS.map(post => seedPost(context, post)));
+  await seedNotifications(context);
 }

@@ -60,7 +60,10 @@ export async function handlePostWritten(
     await notifyOfEdit(context, before);
   }
   // Reads the post instead of the event: it can also be deleted while residents are being notified.
-  if (!(await readPost(context, id))) {
+  const currentPost = await readPost(context, id);
+  if (!currentPost) {
     await deleteDependents(context, id);
+  } else if (currentPost.isRemoved) {
+    await deleteNotifications(context, 'post', id);
   }
 }

@@ -19,11 +19,18 @@ import { ContentText } from './mentions/ContentText';
 
 const MAX_LINE_COUNT = 6;
 
+function getReplyLabel({ replyCount, hidden }: Post): string {
+  if (replyCount > 0) {
+    return formatCount(replyCount, 'reply', 'replies');
+  }
+  return hidden ? 'No replies' : 'Reply';
+}
+
 export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
   const { navigate } = useNavigation();
   const colors = useColors();
   const { displayName } = useResident(post.authorId);
-  const replyLabel = post.replyCount ? formatCount(post.replyCount, 'reply', 'replies') : 'Reply';
+  const replyLabel = getReplyLabel(post);
   const openPost = () => navigate('PostDetail', { postId: post.id });
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isEditable, type Post, type Reply } from '../../../domain/post';
 import type { SheetAction } from '../../components/sheets/ActionList';
 import { useMember } from '../../hooks/useAccount';
+import { useResident } from '../../hooks/useResident';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices, useServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
@@ -9,10 +10,10 @@ import { useModerationActions } from '../moderation/useModerationActions';
 
 const TEXTS = {
   post: {
-    title: 'Post',
+    deletedMessage: 'Post deleted',
     deletionWarning: "Its replies and photos will be deleted too. This can't be undone.",
   },
-  reply: { title: 'Reply', deletionWarning: "This can't be undone." },
+  reply: { deletedMessage: 'Reply deleted', deletionWarning: "This can't be undone." },
 };
 
 export function getContentType(content: Post | Reply): 'post' | 'reply' {
@@ -23,18 +24,19 @@ export function getContentType(content: Post | Reply): 'post' | 'reply' {
 export function useContentMenu(content: Post | Reply, onDeleted?: () => void): () => void {
   const { id, authorId, hidden } = content;
   const { navigate } = useNavigation();
-  const { userId } = useMember();
+  const isOwn = useMember().userId === authorId;
+  const { displayName } = useResident(authorId);
   const { clock } = useServices();
   const { community } = useMemberServices();
   const { showActions, confirmAction } = useSheet();
   const { getContentActions } = useModerationActions();
   const showToast = useToast();
   const type = getContentType(content);
-  const { title, deletionWarning } = TEXTS[type];
+  const { deletedMessage, deletionWarning } = TEXTS[type];
 
   async function deleteContent(): Promise<void> {
     await (type === 'post' ? community.deletePost(id) : community.deleteReply(id));
-    showToast(`${title} deleted`);
+    showToast(deletedMessage);
     onDeleted?.();
   }
 
@@ -65,8 +67,8 @@ export function useContentMenu(content: Post | Reply, onDeleted?: () => void): (
   }
 
   return () =>
-    showActions(title, [
-      ...(authorId === userId ? getAuthorActions() : []),
+    showActions(isOwn ? `Your ${type}` : `${displayName}'s ${type}`, [
+      ...(isOwn ? getAuthorActions() : []),
       ...getContentActions({ targetType: type, targetId: id, authorId, isHidden: hidden }),
     ]);
 }

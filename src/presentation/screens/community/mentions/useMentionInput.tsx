@@ -29,7 +29,9 @@ interface MentionInput {
 export function useMentionInput(form: MentionForm): MentionInput {
   // The input owns its cursor, except directly after a pick, which has to move it.
   const [cursor, setCursor] = useState({ index: 0, isControlled: false });
-  const query = findMentionQuery(form.values, cursor.index);
+  const [dismissedText, setDismissedText] = useState<string | null>(null);
+  const isDismissed = form.values.text === dismissedText;
+  const query = isDismissed ? null : findMentionQuery(form.values, cursor.index);
   const profiles = useResidentSuggestions(query?.name ?? null);
 
   function applyEdit({ cursorIndex, ...content }: EditResult, isControlled: boolean): void {
@@ -55,6 +57,12 @@ export function useMentionInput(form: MentionForm): MentionInput {
         setCursor({ index: nativeEvent.selection.start, isControlled: false }),
     },
     suggestions:
-      profiles.length > 0 ? <MentionSuggestions profiles={profiles} onPick={pickResident} /> : null,
+      profiles.length > 0 ? (
+        <MentionSuggestions
+          profiles={profiles}
+          onPick={pickResident}
+          onDismiss={() => setDismissedText(form.values.text)}
+        />
+      ) : null,
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import type { ResidentProfile } from '../../../../domain/resident';
 import { matchesQuery } from '../../../../domain/search';
 import { useIsOffline } from '../../../hooks/useConnection';
@@ -21,8 +22,10 @@ export function useResidentSuggestions(name: string | null): ResidentProfile[] {
     let isCurrent = true;
     function storeResult(result: ResidentProfile[]): void {
       if (isCurrent) {
-        const entries = result.map(profile => [profile.id, profile]);
-        residents.getState().storeProfiles(Object.fromEntries(entries));
+        // Storing an unchanged profile would render that resident's posts and replies again.
+        const { profiles: storedProfiles, storeProfiles } = residents.getState();
+        const changed = result.filter(profile => !isEqual(profile, storedProfiles[profile.id]));
+        storeProfiles(Object.fromEntries(changed.map(profile => [profile.id, profile])));
         setProfiles(result);
       }
     }
