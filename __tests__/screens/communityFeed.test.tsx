@@ -3,6 +3,7 @@ import { seedBlock, seedComplex, seedManager, seedResident } from '../support/bu
 import { buildResolvedText, seedPost } from '../support/community';
 import { launchFeed } from '../support/launchFeed';
 import { firestore } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
 
 let complex;
 let resident;
@@ -120,7 +121,7 @@ it('ends the edit window by server time on a phone that is three days slow', asy
   const getRealNow = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 3 * DAY_MS);
   const app = await launchFeed(resident);
-  await app.findByText(/Yesterday|\w{3} \d/);
+  await waitUntil(() => app.client.clock.getNow() > getRealNow() - HOUR_MS);
 
   await app.press("Options for Ana Silva's post");
   await app.findByRole('button', { name: 'Delete post' });
