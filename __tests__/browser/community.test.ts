@@ -3,6 +3,8 @@ import { seedComplex, seedManager, seedResident } from '../support/builders';
 import { seedPost } from '../support/community';
 import { waitUntil } from '../support/waitUntil';
 
+const CHIP_BAR_BOTTOM = 160;
+
 let complex;
 let member;
 
@@ -65,7 +67,7 @@ describe('a new post above a scrolled feed', () => {
     readPost = phone.page.getByText('Post 6', { exact: true });
     await readPost.evaluate(element => element.scrollIntoView());
     initialBounds = await readPost.boundingBox();
-    await seedPost(neighbor, { text: 'Newest post' });
+    await seedPost(await seedResident(complex, { displayName: 'Li Wei' }));
     await phone.getControl('1 new post').waitFor();
   });
 
@@ -74,10 +76,10 @@ describe('a new post above a scrolled feed', () => {
   });
 
   it('scrolls into view when the pill is pressed', async () => {
-    const newestPost = phone.page.getByText('Newest post');
+    const newestByline = phone.getControl(/^Li Wei · /);
 
     await phone.press('1 new post');
 
-    await waitUntil(async () => (await newestPost.boundingBox()).y > 150);
+    await waitUntil(async () => (await newestByline.boundingBox()).y > CHIP_BAR_BOTTOM);
   });
 });
