@@ -9,7 +9,7 @@ import { server } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
 const DELETED_MESSAGE = 'Your account has been deleted';
-const INTERRUPTED_TITLE = "Your account isn't fully deleted yet";
+const INTERRUPTED_TITLE = "Your account isn't deleted yet";
 
 let complex;
 

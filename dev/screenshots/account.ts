@@ -28,7 +28,10 @@ export const accountScenes: Scene[] = [
       await capture('join');
       await phone.press('Ask to join');
       await capture('join-errors');
-      await phone.getControl('Privacy notice').scrollIntoViewIfNeeded();
+      await phone.fill('Unit', '1204');
+      await phone.press('Tower B', 'radio');
+      await phone.fill('Name', 'Ana Ruiz');
+      await phone.press('Ask to join');
       await capture('join-terms');
       await phone.press('Community rules');
       await capture('community-rules');
@@ -114,7 +117,7 @@ export const accountScenes: Scene[] = [
       await phone.waitForText('Deleting your account');
       await capture('delete-account-loading');
       await (await heldRoute).abort();
-      await phone.waitForText("isn't fully deleted");
+      await phone.waitForText("isn't deleted");
       await capture('delete-account-interrupted');
 
       await phone.page.unrouteAll();

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { MEMBERSHIP_LIMITS } from '../../../domain/membership';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { defineJoinInput, MEMBERSHIP_LIMITS } from '../../../domain/membership';
 import { formatPhoneNumber } from '../../../domain/phoneNumber';
 import { defineApplicationInput, NO_TERMS_VERSION } from '../../../domain/terms';
 import { ChipGroup, ChipOptions } from '../../components/Chips';
@@ -25,6 +27,7 @@ export function JoinScreen() {
   const complex = useComplex();
   const towers = useTowers();
   const previous = useLiveValue(useAccountSession().membership);
+  const scrollView = useRef<ScrollView>(null);
   const form = useForm({
     draftKey: 'join',
     initialValues: {
@@ -40,6 +43,14 @@ export function JoinScreen() {
     onSuccess: () => previous && navigation.goBack(),
   });
 
+  // The form reveals an invalid text field by focusing it, and the terms switch is not one.
+  function submitForm(): void {
+    if (defineJoinInput(complex.countryCode).isValidSync(form.values)) {
+      scrollView.current?.scrollToEnd();
+    }
+    form.submitForm();
+  }
+
   const header = previous ? (
     <Header title="Your details" />
   ) : (
@@ -51,8 +62,12 @@ export function JoinScreen() {
     />
   );
   return (
-    <Screen isSurface header={header} footer={<SubmitButton form={form} label="Ask to join" />}>
-      <ScrollContent topPadding={SPACING.xl}>
+    <Screen
+      isSurface
+      header={header}
+      footer={<SubmitButton form={{ ...form, submitForm }} label="Ask to join" />}
+    >
+      <ScrollContent ref={scrollView} topPadding={SPACING.xl}>
         <Introduction
           title={`Join ${complex.name}`}
           message="The office checks that you live here before you can see your neighbors."

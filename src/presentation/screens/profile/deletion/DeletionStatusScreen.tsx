@@ -46,8 +46,8 @@ export function DeletionStatusScreen() {
         <EmptyState
           icon="sync-problem"
           tone="warning"
-          title="Your account isn't fully deleted yet"
-          message="We were interrupted before the last step. Check your connection, then finish deleting it."
+          title="Your account isn't deleted yet"
+          message="We were interrupted before the last step. Check your connection and try again."
         />
       </ScrollContent>
     </Screen>
