@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import {
   defineRequestInput,
   PRIORITIES,
@@ -20,16 +19,14 @@ import { Notice } from '../../components/Notice';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
-import { CardSkeletons } from '../../components/states/Skeleton';
 import { useComplex, useMember, useMembership } from '../../hooks/useAccount';
 import { useCallPhone } from '../../hooks/useCallPhone';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/types';
 import { useMemberServices } from '../../providers/contexts';
 import { AreaIssues } from './knownIssues/AreaIssues';
+import { ListFallback } from './ListFallback';
 import { useAreas } from './useAreas';
 
 const TITLE = 'New request';
@@ -154,34 +151,18 @@ function NoAreasPrompt() {
   );
 }
 
-function FormFallback({ children }: { children: ReactNode }) {
+export function RequestFormScreen() {
+  const list = useAreas();
+  const activeAreas = list.rows.filter(area => area.active);
+  if (activeAreas.length > 0) {
+    return <RequestForm areas={activeAreas} />;
+  }
   return (
     <Screen header={<Header title={TITLE} leading="close" />}>
       <ScrollContent>
         <EmergencyNotice />
-        {children}
+        {list.status === 'ready' ? <NoAreasPrompt /> : <ListFallback list={list} />}
       </ScrollContent>
     </Screen>
-  );
-}
-
-export function RequestFormScreen() {
-  const { rows, status, refresh } = useAreas();
-  const isOffline = useIsOffline();
-  const activeAreas = rows.filter(area => area.active);
-  if (status !== 'ready') {
-    const hasFailed = status === 'error' || isOffline;
-    return (
-      <FormFallback>
-        {hasFailed ? <ErrorState onRetry={refresh} /> : <CardSkeletons count={2} />}
-      </FormFallback>
-    );
-  }
-  return activeAreas.length > 0 ? (
-    <RequestForm areas={activeAreas} />
-  ) : (
-    <FormFallback>
-      <NoAreasPrompt />
-    </FormFallback>
   );
 }

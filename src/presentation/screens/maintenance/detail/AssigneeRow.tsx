@@ -6,7 +6,21 @@ import { useRequest } from '../../../hooks/useRequest';
 import { useColors } from '../../../hooks/useTheme';
 import { useMemberServices } from '../../../providers/contexts';
 import { useSheet } from '../../../providers/SheetProvider';
-import { ChoiceSheet } from '../ChoiceSheet';
+import { ChoiceSheet, type Choice } from '../ChoiceSheet';
+
+function AssigneeSheet(choice: Choice<string | null>) {
+  const managers = useLiveList(useMemberServices().maintenance.watchManagers());
+  const options = managers.rows
+    .map(manager => ({ value: manager.id, label: manager.displayName }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+  return (
+    <ChoiceSheet
+      {...choice}
+      options={[...options, { value: null, label: 'Nobody' }]}
+      list={managers}
+    />
+  );
+}
 
 export function AssigneeRow({ request }: { request: MaintenanceRequest }) {
   const { maintenance } = useMemberServices();
@@ -14,17 +28,14 @@ export function AssigneeRow({ request }: { request: MaintenanceRequest }) {
   const { primary } = useColors();
   const { runRequest, isRunning } = useRequest();
   const managers = useLiveList(maintenance.watchManagers());
-  const options = managers.rows
-    .map(manager => ({ value: manager.id, label: manager.displayName }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const assignee = managers.rows.find(manager => manager.id === request.assigneeId);
   const fallbackName = managers.status === 'ready' ? 'a former manager' : 'a manager';
-  const name = options.find(option => option.value === request.assigneeId)?.label ?? fallbackName;
+  const name = assignee?.displayName ?? fallbackName;
 
   function chooseAssignee(): void {
     openSheet(
       'Assign to',
-      <ChoiceSheet
-        options={[...options, { value: null, label: 'Nobody' }]}
+      <AssigneeSheet
         value={request.assigneeId}
         onChange={assigneeId => runRequest(() => maintenance.assignRequest(request.id, assigneeId))}
       />,

@@ -21,6 +21,7 @@ export function ReporterActions({ request }: { request: MaintenanceRequest }) {
       title: 'Cancel this request?',
       message: "The office won't work on it, and it can't be reopened.",
       confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep request',
       isDestructive: true,
       onConfirm: async () => {
         await maintenance.cancelRequest(requestId);

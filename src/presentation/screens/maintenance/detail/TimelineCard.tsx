@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ErrorState } from '../../../components/states/ErrorState';
-import { CardSkeletons } from '../../../components/states/Skeleton';
 import { useIsOffline } from '../../../hooks/useConnection';
 import type { LiveListResult } from '../../../hooks/useLiveList';
+import { ListFallback } from '../ListFallback';
 
 interface TimelineCardProps<Row> {
   /** Newest first. The card shows it oldest first. */
@@ -18,8 +17,7 @@ interface TimelineCardProps<Row> {
 export function TimelineCard<Row>({ list, header, renderRow }: TimelineCardProps<Row>) {
   const isOffline = useIsOffline();
   if (list.status !== 'ready') {
-    const hasFailed = list.status === 'error' || isOffline;
-    return hasFailed ? <ErrorState onRetry={list.refresh} /> : <CardSkeletons count={1} />;
+    return <ListFallback list={list} />;
   }
   return (
     <Card>

@@ -66,7 +66,7 @@ export function ManagerRequestList() {
       floatingAction={list.isEmpty || selection.isActive ? undefined : createAction}
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
-      <RequestFilterBar filter={filter} onChange={setFilter} />
+      <RequestFilterBar value={filter} onChange={setFilter} />
       <LiveList
         key={source.key}
         list={list}

@@ -1,74 +1,81 @@
+import type { ReactNode } from 'react';
 import type { RequestFilter, StatusFilter } from '../../../../domain/maintenance';
 import { REQUEST_STATUSES, STATUS_LABELS } from '../../../../domain/requestStatus';
 import { Chip, ChipBar, type Option } from '../../../components/Chips';
 import { useTowers } from '../../../hooks/useAccount';
 import { useSheet } from '../../../providers/SheetProvider';
-import { ChoiceSheet } from '../ChoiceSheet';
+import { ChoiceSheet, type Choice } from '../ChoiceSheet';
 import { useAreas } from '../useAreas';
 
-const STATUS_OPTIONS: Option<StatusFilter>[] = [
+const STATUS_OPTIONS: Option<StatusFilter | null>[] = [
+  { value: null, label: 'All statuses' },
   { value: 'open', label: 'Open' },
   ...REQUEST_STATUSES.map(value => ({ value, label: STATUS_LABELS[value] })),
 ];
 
-interface FilterChipProps<Value> {
-  title: string;
-  /** The label of the option that turns the filter off. */
-  anyLabel: string;
-  options: Option<Value>[];
-  value: Value | null;
-  onChange(value: Value | null): void;
+function buildOptions(
+  anyLabel: string,
+  rows: { id: string; name: string }[],
+): Option<string | null>[] {
+  return [
+    { value: null, label: anyLabel },
+    ...rows.map(row => ({ value: row.id, label: row.name })),
+  ];
 }
 
-function FilterChip<Value>({ title, anyLabel, options, ...choice }: FilterChipProps<Value>) {
+function useAreaOptions(): Option<string | null>[] {
+  return buildOptions('All areas', useAreas().rows);
+}
+
+function AreaSheet(choice: Choice<string | null>) {
+  return <ChoiceSheet {...choice} options={useAreaOptions()} list={useAreas()} />;
+}
+
+interface FilterChipProps<Value> extends Choice<Value> {
+  title: string;
+  /** The option whose value is null turns the filter off. */
+  options: Option<Value>[];
+  /** Defaults to a sheet of `options`. */
+  renderSheet?(choice: Choice<Value>): ReactNode;
+}
+
+function FilterChip<Value>({ title, options, renderSheet, ...choice }: FilterChipProps<Value>) {
   const { openSheet } = useSheet();
-  const selectedOption = options.find(option => option.value === choice.value);
-  const allOptions = [{ value: null, label: anyLabel }, ...options];
+  const sheet = renderSheet?.(choice) ?? <ChoiceSheet {...choice} options={options} />;
   return (
     <Chip
       role="button"
-      label={selectedOption?.label ?? anyLabel}
+      label={options.find(option => option.value === choice.value)?.label ?? title}
       trailingIcon="expand-more"
       isSelected={choice.value !== null}
-      onPress={() => openSheet(title, <ChoiceSheet {...choice} options={allOptions} />)}
+      onPress={() => openSheet(title, sheet)}
     />
   );
 }
 
-function buildOptions(rows: { id: string; name: string }[]): Option<string>[] {
-  return rows.map(row => ({ value: row.id, label: row.name }));
-}
-
-interface RequestFilterBarProps {
-  filter: RequestFilter;
-  onChange(filter: RequestFilter): void;
-}
-
-export function RequestFilterBar({ filter, onChange }: RequestFilterBarProps) {
-  const towers = useTowers();
-  const areas = useAreas().rows;
+export function RequestFilterBar({ value: filter, onChange }: Choice<RequestFilter>) {
+  const towerOptions = buildOptions('All towers', useTowers());
+  const areaOptions = useAreaOptions();
   return (
     <ChipBar>
       <FilterChip
         title="Status"
-        anyLabel="All statuses"
         options={STATUS_OPTIONS}
         value={filter.status}
         onChange={status => onChange({ ...filter, status })}
       />
       <FilterChip
         title="Tower"
-        anyLabel="All towers"
-        options={buildOptions(towers)}
+        options={towerOptions}
         value={filter.towerId}
         onChange={towerId => onChange({ ...filter, towerId })}
       />
       <FilterChip
         title="Area"
-        anyLabel="All areas"
-        options={buildOptions(areas)}
+        options={areaOptions}
         value={filter.areaId}
         onChange={areaId => onChange({ ...filter, areaId })}
+        renderSheet={choice => <AreaSheet {...choice} />}
       />
     </ChipBar>
   );
