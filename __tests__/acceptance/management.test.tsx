@@ -1,6 +1,7 @@
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 import { callFunction } from '../../src/data/callFunction';
 import { seedAnnouncement, seedComplex, seedManager, seedResident } from '../support/builders';
+import { seedPost } from '../support/community';
 import { findDocuments } from '../support/documents';
 import { launchApp, launchRegisteredApp } from '../support/launchApp';
 import {
@@ -179,6 +180,19 @@ describe.each([
       code: 'permission-denied',
     });
   });
+});
+
+it('opens a hidden post from the audit log', async () => {
+  const author = await seedResident(complex);
+  const post = await seedPost(author, { text: 'Cheap watches', hidden: true, isRemoved: true });
+  await seedAuditEntry(complex, { action: 'contentHidden', targetType: 'post', targetId: post.id });
+  const app = await openManagement();
+
+  await app.press('Property', 'radio');
+  await app.press(/^Audit log/);
+  await app.press(/^Hid a post/);
+
+  expect(await app.findByText('Cheap watches')).toBeOnTheScreen();
 });
 
 describe('verification', () => {

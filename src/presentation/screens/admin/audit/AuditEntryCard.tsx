@@ -81,11 +81,23 @@ export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entr
   const title = formatTitle(useMemberName(entry.subjectUserId), content);
   const time = formatDateTime(entry.createdAt, useTimeContext());
   const details = joinDetails(`By ${useMemberName(entry.actorId)}`, time);
+
+  // Hidden content is in no list, so this is where a manager finds it again to restore it.
+  function openSubject(): void {
+    const { targetType, targetId, subjectUserId } = entry;
+    if (targetId && targetType === 'post') {
+      navigate('PostDetail', { postId: targetId });
+    } else if (targetId && targetType === 'listing') {
+      navigate('ListingDetail', { listingId: targetId });
+    } else if (targetId && targetType === 'lostfound') {
+      navigate('LostFoundDetail', { itemId: targetId });
+    } else {
+      navigate('MemberDetail', { userId: subjectUserId });
+    }
+  }
+
   return (
-    <Card
-      label={joinDetails(title, details)}
-      onPress={() => navigate('MemberDetail', { userId: entry.subjectUserId })}
-    >
+    <Card label={joinDetails(title, details)} onPress={openSubject}>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={40} />
         <Column isFlexible>
