@@ -1,4 +1,6 @@
+import { doc, getDocFromServer } from 'firebase/firestore';
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { createId } from '../../src/domain/ids';
 import { createDeferred, interceptRequests, JOIN_TITLE, SIGN_IN_TITLE } from '../support/account';
 import { findPersonalData, seedActiveMember } from '../support/accountDeletion';
 import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
@@ -20,6 +22,17 @@ beforeEach(async () => {
 async function hasAuthUser(userId) {
   const { users } = await server.auth.getUsers([{ uid: userId }]);
   return users.length > 0;
+}
+
+/**
+ * Reauthentication reopens the app's listeners, and the emulator can miss a deletion that commits
+ * meanwhile. A completed read shows that they are open again.
+ */
+function waitForListenersBeforeDeletion({ client }) {
+  interceptRequests('/deleteAccount', async (_options, sendRequest) => {
+    await getDocFromServer(doc(client.firestore, 'complexes', createId()));
+    return sendRequest();
+  });
 }
 
 async function openDeletionSheet(user, menuLabel = 'Profile') {
@@ -122,6 +135,7 @@ it('tells the last manager to appoint another', async () => {
 it('shows progress instead of Join once the membership is gone', async () => {
   const app = await openDeletionSheet(await seedResident(complex));
   const gate = createDeferred();
+  waitForListenersBeforeDeletion(app);
   interceptRequests('accounts:delete', (_options, sendRequest) => gate.promise.then(sendRequest));
 
   await confirmWithPassword(app);
@@ -135,6 +149,7 @@ describe('after an interruption', () => {
   /** The server handles the request, and the app never receives the response. */
   async function loseResponse(member, urlPart) {
     const app = await openDeletionSheet(member);
+    waitForListenersBeforeDeletion(app);
     const { restore } = interceptRequests(urlPart, async (_options, sendRequest) => {
       await sendRequest();
       throw new TypeError('fetch failed');

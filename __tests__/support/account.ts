@@ -11,18 +11,24 @@ export async function findSentLinks(email, requestType) {
   return oobCodes.filter(link => link.email === email && link.requestType === requestType);
 }
 
-/** Passes requests whose URL contains `urlPart` to `respond`, and the rest to the emulators. */
-export function interceptRequests(urlPart, respond) {
-  const originalFetch = globalThis.fetch;
-  const handler = jest.fn(respond);
-  const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
-    const sendRequest = () => originalFetch(url, options);
-    return String(url).includes(urlPart) ? handler(options, sendRequest) : sendRequest();
-  });
-  return { handler, restore: () => spy.mockRestore() };
+const originalFetch = globalThis.fetch;
+
+function restoreRequests() {
+  globalThis.fetch = originalFetch;
 }
 
-afterEach(() => globalThis.fetch.mockRestore?.());
+afterEach(restoreRequests);
+
+/** Passes requests whose URL contains `urlPart` to `respond`. Later interceptors run first. */
+export function interceptRequests(urlPart, respond) {
+  const nextFetch = globalThis.fetch;
+  const handler = jest.fn(respond);
+  globalThis.fetch = (url, options) => {
+    const sendRequest = () => nextFetch(url, options);
+    return String(url).includes(urlPart) ? handler(options, sendRequest) : sendRequest();
+  };
+  return { handler, restore: restoreRequests };
+}
 
 export async function signIn(app, email, password = TEST_PASSWORD) {
   await app.fill('E-mail', email);
