@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { ROSTER_LIMITS } from '../../src/domain/roster';
 import { createFileExchange } from '../../src/infrastructure/adapters/phone/createFileExchange';
 import { File, fileContents } from './fakeFileSystem';
 
@@ -41,6 +42,25 @@ it('reads the bytes of the picked file', async () => {
   const file = await files.pickCsvFile();
 
   expect(await file?.readBytes()).toEqual(new Uint8Array([97, 44, 98]));
+});
+
+it.each([3, ROSTER_LIMITS.maxByteCount + 1])(
+  'leaves no copy of a file of %d bytes in the cache',
+  async byteCount => {
+    selectDocument('a'.repeat(byteCount));
+
+    await files.pickCsvFile();
+
+    expect([...fileContents.keys()]).toEqual([]);
+  },
+);
+
+it('does not read a file that is too large to import', async () => {
+  selectDocument('a'.repeat(ROSTER_LIMITS.maxByteCount + 1));
+
+  const file = await files.pickCsvFile();
+
+  await expect(file?.readBytes()).rejects.toThrow('too large');
 });
 
 it('shares the latest content when a file name is reused', async () => {

@@ -39,7 +39,10 @@ it('imports 2,000 rows, then approves 600 matches in one action with progress', 
     await manager.waitForText('600 residents approved');
     await manager.waitForText('Nobody is waiting');
 
-    const filters = { complexId: complex.complexId, status: 'approved', role: 'resident' };
-    expect(await findDocuments('memberships', filters)).toHaveLength(600);
+    const { complexId } = complex;
+    const residentFilters = { complexId, status: 'approved', role: 'resident' };
+    expect(await findDocuments('roster', { complexId })).toHaveLength(2000);
+    expect(await findDocuments('memberships', residentFilters)).toHaveLength(600);
+    expect(await findDocuments('auditLog', { complexId })).toHaveLength(600);
     expect(manager.consoleErrors).toEqual([]);
   }));

@@ -3,6 +3,7 @@ import { handleCheckApplicants } from '../../functions/src/membership/checkAppli
 import { handleReviewMembership } from '../../functions/src/membership/reviewMembership';
 import { handleUpdateMembership } from '../../functions/src/membership/updateMembership';
 import { handlePruneRoster } from '../../functions/src/roster/pruneRoster';
+import { handleStartRosterImport } from '../../functions/src/roster/rosterImport';
 import { handleSaveRosterEntries } from '../../functions/src/roster/saveRosterEntries';
 import { MEMBERSHIP_LIMITS } from '../../src/domain/membership';
 import { seedComplex, seedManager, seedResident } from '../support/builders';
@@ -209,6 +210,7 @@ describe('updateMembership', () => {
 describe.each([
   ['approveApplicants', handleApproveApplicants],
   ['checkApplicants', handleCheckApplicants],
+  ['startRosterImport', handleStartRosterImport],
   ['saveRosterEntries', handleSaveRosterEntries],
   ['pruneRoster', handlePruneRoster],
 ])('%s', (_name, handler) => {

@@ -3,7 +3,7 @@ import { createId } from '../../src/domain/ids';
 import { writeDocument } from '../support/documents';
 import { describeAccess } from '../support/rules';
 
-describe.each(['media', 'dailyCounters'])('%s', collectionName => {
+describe.each(['media', 'dailyCounters', 'rosterImports'])('%s', collectionName => {
   describeAccess('reading', [], async ({ caller: { complexId, userId }, firestore }) => {
     const path = `${collectionName}/${createId()}`;
     await writeDocument(path, { complexId, userId, uploaderId: userId });

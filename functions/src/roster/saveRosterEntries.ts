@@ -8,12 +8,15 @@ import {
   rosterEntryInputSchema,
   type RosterEntryInput,
 } from '../../../src/domain/roster';
+import { idSchema } from '../../../src/domain/schema';
 import { foldText } from '../../../src/domain/search';
 import { requireManager, requireRow } from '../core/authorization';
 import type { CallRequest, ServerContext } from '../core/context';
 import { parseInput } from '../core/input';
+import { runImportTransaction } from './rosterImport';
 
 const requestSchema = object({
+  importId: idSchema,
   entries: array(rosterEntryInputSchema.required())
     .required()
     .min(1)
@@ -36,17 +39,18 @@ export async function handleSaveRosterEntries(
 ): Promise<string[]> {
   const { firestore } = context;
   const { complexId } = await requireManager(context, userId);
-  const { entries } = parseInput(requestSchema, data);
+  const { importId, entries } = parseInput(requestSchema, data);
   const towerIds = [...new Set(entries.map(entry => entry.towerId))];
   await Promise.all(towerIds.map(id => requireRow<Tower>(context, complexId, `towers/${id}`)));
 
   const roster = firestore.collection('roster');
   const documents = entries.map(entry => buildRosterDocument(complexId, entry));
   const snapshots = await firestore.getAll(...documents.map(({ id }) => roster.doc(id)));
-  const batch = firestore.batch();
-  documents
-    .filter((document, index) => !isDeepStrictEqual(snapshots[index]?.data(), document.data))
-    .forEach(document => batch.set(roster.doc(document.id), document.data));
-  await batch.commit();
+  const changedDocuments = documents.filter(
+    (document, index) => !isDeepStrictEqual(snapshots[index]?.data(), document.data),
+  );
+  await runImportTransaction(context, { complexId, importId }, transaction =>
+    changedDocuments.forEach(document => transaction.set(roster.doc(document.id), document.data)),
+  );
   return documents.map(({ id }) => id);
 }

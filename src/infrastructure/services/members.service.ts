@@ -8,6 +8,7 @@ import { splitIntoChunks } from '../../domain/arrays';
 import type { AuditEntry } from '../../domain/audit';
 import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSource';
 import type { Membership, MembershipReview, MembershipUpdate, Role } from '../../domain/membership';
+import { MINUTE_MS } from '../../domain/time';
 import {
   VERIFICATION_LIMITS,
   type ApplicantChecks,
@@ -17,6 +18,9 @@ import type { MemberDependencies } from '../dependencies';
 
 // One more than a badge can display, so that the first page also supplies the badge's count.
 const APPLICANT_PAGE_SIZE = 100;
+
+// The check runs three queries and an Auth lookup per 30 applicants.
+const CHECK_TIMEOUT_MS = MINUTE_MS;
 
 export type MemberFilter =
   | { status: 'approved' | 'removed' }
@@ -69,7 +73,7 @@ export function createMembersService({ client, complexId }: MemberDependencies) 
     },
 
     checkApplicants(): Promise<ApplicantChecks> {
-      return callFunction(client, 'checkApplicants', {});
+      return callFunction(client, 'checkApplicants', {}, CHECK_TIMEOUT_MS);
     },
 
     reviewMembership(review: MembershipReview): Promise<void> {

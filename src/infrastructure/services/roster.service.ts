@@ -29,8 +29,12 @@ export interface RosterFile {
 export function createRosterService({ client, complexId, device }: MemberDependencies) {
   const entriesInComplex = query(roster.getReference(client), where('complexId', '==', complexId));
 
-  function pruneRoster(retainedIds: string[]): Promise<void> {
-    return callFunction(client, 'pruneRoster', { retainedIds }, PRUNE_TIMEOUT_MS);
+  function startImport(): Promise<string> {
+    return callFunction(client, 'startRosterImport', {});
+  }
+
+  function pruneRoster(importId: string, retainedIds: string[]): Promise<void> {
+    return callFunction(client, 'pruneRoster', { importId, retainedIds }, PRUNE_TIMEOUT_MS);
   }
 
   return {
@@ -63,17 +67,18 @@ export function createRosterService({ client, complexId, device }: MemberDepende
       entries: RosterEntryInput[],
       onProgress: (doneCount: number) => void,
     ): Promise<void> {
+      const importId = await startImport();
       const savedIds: string[] = [];
       for (const chunk of splitIntoChunks(entries, ROSTER_LIMITS.uploadChunkSize)) {
-        const ids = await callFunction<string[]>(client, 'saveRosterEntries', { entries: chunk });
-        savedIds.push(...ids);
+        const request = { importId, entries: chunk };
+        savedIds.push(...(await callFunction<string[]>(client, 'saveRosterEntries', request)));
         onProgress(savedIds.length);
       }
-      await pruneRoster(savedIds);
+      await pruneRoster(importId, savedIds);
     },
 
-    deleteRoster(): Promise<void> {
-      return pruneRoster([]);
+    async deleteRoster(): Promise<void> {
+      await pruneRoster(await startImport(), []);
     },
   };
 }

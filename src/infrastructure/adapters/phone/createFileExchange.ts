@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange, PickedFile } from '../../../domain/interfaces/Device';
+import { ROSTER_LIMITS } from '../../../domain/roster';
 
 /** Android's document providers disagree on the MIME type of a `.csv` file. */
 const CSV_MIME_TYPES = [
@@ -22,9 +23,27 @@ async function pickCsvFile(): Promise<PickedFile | null> {
   if (!asset) {
     return null;
   }
-  // `asset.size` is absent for some providers, so the size comes from the cached copy.
-  const file = new File(asset.uri);
-  return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+  const copy = new File(asset.uri);
+  try {
+    return await loadFile(copy, asset.name);
+  } finally {
+    // The copy holds every column of the office's file, and the cache outlives the session.
+    copy.delete();
+  }
+}
+
+/** Reads `file` into memory, unless it is too large to be imported. */
+async function loadFile(file: File, name: string): Promise<PickedFile> {
+  // The picker's own `size` is absent for some providers.
+  const byteCount = file.size;
+  const bytes = byteCount <= ROSTER_LIMITS.maxByteCount ? await file.bytes() : null;
+  async function readBytes(): Promise<Uint8Array> {
+    if (!bytes) {
+      throw new Error(`File is too large to read: byteCount=${byteCount}`);
+    }
+    return bytes;
+  }
+  return { name, byteCount, readBytes };
 }
 
 async function shareCsvFile(fileName: string, content: string): Promise<void> {
