@@ -12,5 +12,6 @@ export function useTimeContext(): TimeContext {
     const timer = setInterval(requestRender, MINUTE_MS);
     return () => clearInterval(timer);
   }, []);
+  useEffect(() => clock.onCorrection(requestRender), [clock]);
   return { now: clock.getNow(), timezone };
 }
