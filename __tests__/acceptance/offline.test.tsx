@@ -153,7 +153,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
     const expectedCount = initialNotificationCount + (recipient ? 1 : 0);
     await waitUntil(async () => !isFormFilled() && (await findSentDocuments()).length > 0);
     await waitUntil(async () => (await countNotifications()) >= expectedCount);
-    await waitForTriggers(complex.manager);
+    await waitForTriggers();
     expect(await findSentDocuments()).toHaveLength(1);
     expect(await countNotifications()).toBe(expectedCount);
   }
@@ -179,7 +179,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
   it('takes effect once after a lost acknowledgement', async () => {
     await commitWithoutAcknowledgement();
 
-    // Firestore repeats a write by itself; a failed callable waits for the user to try again.
+    // The outbox sends again by itself; a form shows the failure and waits for the user.
     await waitUntil(() => !isFormFilled() || app.queryByRole('alert'));
     if (isFormFilled()) {
       await app.press(submitLabel);

@@ -1,20 +1,15 @@
-import { createId } from '../../src/domain/ids';
 import { seedAnnouncement, seedArea, seedComplex, seedManager, seedResident } from './builders';
 import { seedPost, seedReply } from './community';
 import { seedConversation, seedMessage } from './conversations';
-import { readDocument } from './documents';
 import { seedRequest, seedRequestEvent } from './maintenance';
 import { seedListing, seedLostFoundItem } from './marketplace';
-import { firestore } from './server';
+import { server } from './server';
 import { waitUntil } from './waitUntil';
 
 /** The Functions emulator runs triggers in order, so a new one finishes after all earlier ones. */
-export async function waitForTriggers({ userId }) {
-  const displayName = createId();
-  await firestore.doc(`users/${userId}`).update({ displayName });
-  await waitUntil(
-    async () => (await readDocument(`residentProfiles/${userId}`)).displayName === displayName,
-  );
+export async function waitForTriggers() {
+  const { userId } = await seedResident(await seedComplex(), { status: 'rejected' });
+  await waitUntil(async () => (await server.auth.getUser(userId)).customClaims);
 }
 
 /** A complex with one item of each kind, all of which `resident` can open. */
@@ -39,7 +34,7 @@ export async function seedPopulatedComplex() {
     seedRequestEvent(request, { text: 'Still cold today.' }),
     seedMessage(conversation, neighbor, { text: 'Lobby at six?' }),
   ]);
-  await waitForTriggers(manager);
+  await waitForTriggers();
   return { ...complex, resident, neighbor, manager };
 }
 

@@ -15,7 +15,7 @@ import { announcementReads, announcements } from '../../data/collections/announc
 import { createDocumentSource } from '../../data/live/documentSource';
 import { createListSource } from '../../data/live/listSource';
 import { withTimeout } from '../../data/timeout';
-import { createDocument } from '../../data/writes';
+import { createDocument, queueDocument } from '../../data/writes';
 import {
   RECENT_READ_COUNT,
   type Announcement,
@@ -88,7 +88,7 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
 
     markRead(announcementId: string): Promise<void> {
       const { userId, towerId } = member;
-      return createDocument(
+      return queueDocument(
         announcementReads.getDocumentReference(client, `${announcementId}_${userId}`),
         { complexId, announcementId, userId, towerId, readAt: serverTimestamp() },
       );

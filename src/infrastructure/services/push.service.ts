@@ -6,6 +6,8 @@ import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
 import type { Dependencies } from '../dependencies';
 
 const REGISTRATION_RETRY_DELAY_MS = 10_000;
+const MAX_REGISTRATION_ATTEMPT_COUNT = 3;
+const MAX_CLOCK_ERROR_MS = 15_000;
 const DELETION_TIMEOUT_MS = 2_000;
 
 export function createPushService({ client, complexId, device, pushGateway }: Dependencies) {
@@ -16,16 +18,19 @@ export function createPushService({ client, complexId, device, pushGateway }: De
   }
 
   /**
-   * Has no timeout: offline, it completes when the connection returns. The stored timestamp is
-   * the server's current time, so it also synchronizes the clock.
+   * Has no timeout: offline, it completes when the connection returns. The stored timestamp also
+   * sets the clock, but only after a quick round trip, so a slow one is repeated.
    */
-  async function registerDevice(userId: string): Promise<void> {
+  async function registerDevice(userId: string, attemptCount = 1): Promise<void> {
     const { token, reference } = await getTokenReference();
     const { platform } = device;
+    const startTime = Date.now();
     await setDoc(reference, { complexId, userId, token, platform, updatedAt: serverTimestamp() });
     const deviceToken = deviceTokens.parseSnapshot(await getDoc(reference));
-    if (deviceToken) {
+    if (deviceToken && Date.now() - startTime < MAX_CLOCK_ERROR_MS) {
       client.clock.synchronize(deviceToken.updatedAt);
+    } else if (attemptCount < MAX_REGISTRATION_ATTEMPT_COUNT) {
+      await registerDevice(userId, attemptCount + 1);
     }
   }
 

@@ -3,6 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { GUTTER, RADIUS, SHADOW, SPACING } from '../constants/layout';
+import { useIsOffline } from '../hooks/useConnection';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
 import { useColors } from '../hooks/useTheme';
@@ -34,6 +35,8 @@ function ToastView({ message, tone }: Toast) {
 
 export function ToastHost() {
   const { toast, hideToast } = useStore(useRuntime().toasts);
+  // Every mounted screen has an Offline bar, so the one announcement is made here.
+  useScreenReaderMessage(useIsOffline() ? 'Offline' : null);
   useEffect(() => {
     const timer = toast ? setTimeout(hideToast, DURATIONS_MS[toast.tone]) : undefined;
     return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import type { TextInput } from 'react-native';
 import { useDraft } from './useDraft';
+import { useIsMounted } from './useIsMounted';
 import { useRequest } from './useRequest';
 
 interface FormOptions<Values, Input> {
@@ -13,7 +14,7 @@ interface FormOptions<Values, Input> {
   draftKey?: string;
   /** `documentId` is the same when a failed attempt is retried. */
   onSubmit(input: Input, documentId: string): Promise<unknown>;
-  /** Runs after `onSubmit` has succeeded and the draft is gone. */
+  /** Runs after `onSubmit` has succeeded and the draft is gone, unless the user has left. */
   onSuccess?(input: Input, documentId: string): void;
   /** Replaces the immediate send of valid input, to ask a question first. */
   onBeforeSubmit?(input: Input, sendInput: () => Promise<boolean>): void;
@@ -61,6 +62,7 @@ export function useForm<Values extends object, Input>(
   const [submitError, setSubmitError] = useState<string | null>(null);
   const { runRequest, isRunning } = useRequest({ onError: setSubmitError });
   const inputs = useRef(new Map<string, TextInput | null>());
+  const isMounted = useIsMounted();
   const isSent = useRef(false);
 
   function validateValues(values: Values): FormikErrors<Values> {
@@ -79,7 +81,9 @@ export function useForm<Values extends object, Input>(
       await options.onSubmit(input, documentId);
       isSent.current = true;
       draft.clearDraft();
-      options.onSuccess?.(input, documentId);
+      if (isMounted()) {
+        options.onSuccess?.(input, documentId);
+      }
     });
   }
 

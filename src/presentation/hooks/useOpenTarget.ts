@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { NotificationTargetType } from '../../domain/notification';
+import { useSheet } from '../providers/SheetProvider';
 import { useMember } from './useAccount';
 
 interface Target {
@@ -11,6 +12,7 @@ interface Target {
 /** Opens what a notification or a push points to. An unknown type opens Notifications. */
 export function useOpenTarget(): (target: Target) => void {
   const { navigate } = useNavigation();
+  const { closeSheet } = useSheet();
   const { isManager } = useMember();
 
   return useCallback(
@@ -26,12 +28,13 @@ export function useOpenTarget(): (target: Target) => void {
         applicants: () => openManagement('applicants'),
         reports: () => openManagement('reports'),
       };
+      closeSheet();
       if (targetType in openers) {
         openers[targetType as NotificationTargetType]();
       } else {
         navigate('Notifications');
       }
     },
-    [navigate, isManager],
+    [navigate, closeSheet, isManager],
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { getErrorMessage, OFFLINE_MESSAGE } from '../errorMessages';
 import { useRuntime } from '../providers/contexts';
+import { useIsMounted } from './useIsMounted';
 import { useToast } from './useToast';
 
 export interface RequestRunner {
@@ -10,7 +11,7 @@ export interface RequestRunner {
 }
 
 interface RequestOptions {
-  /** Defaults to a toast. */
+  /** Without it, or after the user has left, the failure is shown in a toast. */
   onError?(message: string): void;
   worksOffline?: boolean;
 }
@@ -22,7 +23,15 @@ export function useRequest({ onError, worksOffline = false }: RequestOptions = {
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before `isRunning` has rendered.
   const isLocked = useRef(false);
-  const reportError = onError ?? (message => showToast(message, 'error'));
+  const isMounted = useIsMounted();
+
+  function reportError(message: string): void {
+    if (onError && isMounted()) {
+      onError(message);
+    } else {
+      showToast(message, 'error');
+    }
+  }
 
   async function runRequest(request: () => Promise<unknown>): Promise<boolean> {
     if (isLocked.current) {

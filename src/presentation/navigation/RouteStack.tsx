@@ -39,8 +39,12 @@ export function RouteStack({ routes, overlay }: RouteStackProps) {
       <SheetProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children, navigation }) => (
-            <ErrorBoundary onGoBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          screenLayout={({ children, navigation, route }) => (
+            // Navigating to the current screen replaces its params. The key discards its state too.
+            <ErrorBoundary
+              key={route.name === 'Home' ? null : JSON.stringify(route.params)}
+              onGoBack={navigation.canGoBack() ? navigation.goBack : undefined}
+            >
               {children}
             </ErrorBoundary>
           )}
@@ -50,8 +54,6 @@ export function RouteStack({ routes, overlay }: RouteStackProps) {
               key={route.name}
               name={route.name}
               component={route.component}
-              // Other params mean another screen, so that no state carries over between two items.
-              getId={({ params }) => (route.name === 'Home' ? undefined : JSON.stringify(params))}
               options={{ animation: getAnimation(route) }}
             />
           ))}

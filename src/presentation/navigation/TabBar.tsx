@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -12,13 +12,19 @@ const MAX_LABEL_SIZE = 12;
 /** The five labels and their gaps span this many times the font size. */
 const LABELS_WIDTH_EM = 35.5;
 
+// VoiceOver reads the children of a tab bar as tabs; it has no trait for a single tab.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const fontSize = Math.min(MAX_LABEL_SIZE, useWindowDimensions().width / LABELS_WIDTH_EM);
   const appearance = { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
-    <View role="tablist" style={[styles.bar, appearance, { paddingBottom: insets.bottom }]}>
+    <View
+      accessibilityRole={BAR_ROLE}
+      style={[styles.bar, appearance, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const { title, icon } = TABS[route.name as TabName];
         const isSelected = index === state.index;

@@ -26,16 +26,27 @@ export function SheetProvider({ children }: { children: ReactNode }) {
   const [sheet, setSheet] = useState<SheetState | null>(null);
 
   const controller = useMemo((): SheetController => {
+    let lastKey = 0;
     const closeSheet = () => setSheet(current => current && { ...current, isOpen: false });
-    const openSheet = (title: string, content: ReactNode) =>
-      setSheet(current => ({ key: (current?.key ?? 0) + 1, title, content, isOpen: true }));
+
+    function openSheet(title: string, content: ReactNode): void {
+      lastKey += 1;
+      setSheet({ key: lastKey, title, content, isOpen: true });
+    }
+
+    function confirmAction({ title, ...options }: ConfirmationOptions & { title: string }): void {
+      const ownKey = lastKey + 1;
+      // A slow action can finish after another sheet has replaced this one.
+      const closeOwnSheet = () => ownKey === lastKey && closeSheet();
+      openSheet(title, <Confirmation {...options} onClose={closeOwnSheet} />);
+    }
+
     return {
       openSheet,
       closeSheet,
+      confirmAction,
       showActions: (title, actions) =>
         openSheet(title, <ActionList actions={actions} onClose={closeSheet} />),
-      confirmAction: ({ title, ...options }) =>
-        openSheet(title, <Confirmation {...options} onClose={closeSheet} />),
     };
   }, []);
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking, Platform } from 'react-native';
+import { AppRegistry, Linking, Platform } from 'react-native';
 import type { Device } from '../../../domain/interfaces/Device';
 import { createFileExchange } from './createFileExchange';
 import { createNetworkMonitor } from './createNetworkMonitor';
@@ -12,6 +12,8 @@ import { createSystemNotifier } from './createSystemNotifier';
  * headless task before any component mounts.
  */
 export function createPhoneDevice(settings: SocialSignInSettings): Device {
+  // MainActivity starts and finishes this task. While it is active, timers run in the background.
+  AppRegistry.registerHeadlessTask('ReceivePushes', () => () => new Promise(() => {}));
   return {
     platform: Platform.OS,
     storage: AsyncStorage,

@@ -8,8 +8,6 @@ import { useServices } from '../../providers/contexts';
 import { getRetryDelay } from '../../store/live/liveQuery';
 import { Icon } from '../Icon';
 
-const MAX_FAILURE_COUNT = 5;
-
 interface PhotoProps {
   uri: string;
   size?: ImageSize;
@@ -26,7 +24,7 @@ function RetryingImage({ uri, size = 'thumbnail', contentFit }: PhotoProps) {
   const [failureCount, setFailureCount] = useState(0);
 
   useEffect(() => {
-    if (source || isOffline || failureCount === 0 || failureCount >= MAX_FAILURE_COUNT) {
+    if (source || isOffline || failureCount === 0) {
       return undefined;
     }
     const reload = () => setSource(photos.getImageSource(uri, size));

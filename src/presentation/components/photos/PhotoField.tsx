@@ -62,6 +62,7 @@ export function PhotoField({ uris, maxCount, onChange, error, hasCover }: PhotoF
                 role="radio"
                 label={`Use photo ${index + 1} as the cover`}
                 aria-checked={index === 0}
+                disabled={picker.isPicking}
                 onPress={() => onChange([uri, ...withoutUri(uri)])}
               >
                 <Photo uri={uri} style={styles.tile} />
@@ -74,6 +75,7 @@ export function PhotoField({ uris, maxCount, onChange, error, hasCover }: PhotoF
             )}
             <Touchable
               label={`Remove photo ${index + 1}`}
+              disabled={picker.isPicking}
               onPress={() => removePhoto(uri)}
               style={styles.removeTarget}
             >

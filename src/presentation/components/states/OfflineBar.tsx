@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { formatClockTime, formatDay } from '../../../domain/time';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { MemberContext, useRuntime } from '../../providers/contexts';
@@ -14,7 +13,6 @@ import { Text } from '../Text';
 
 function Bar({ message }: { message: string }) {
   const { fill, text } = useColors().inverse;
-  useScreenReaderMessage('Offline');
   return (
     <Row gap="sm" justify="center" style={[styles.bar, { backgroundColor: fill }]}>
       <Icon name="cloud-off" size={16} color={text} />
