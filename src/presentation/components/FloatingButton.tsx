@@ -5,15 +5,20 @@ import { Button, type ButtonProps } from './Button';
 /** The space that a list leaves under its last row. */
 export const FLOATING_BUTTON_CLEARANCE = CONTROL_HEIGHT + GUTTER;
 
-export function FloatingButton(props: Pick<ButtonProps, 'label' | 'onPress'>) {
-  return <Button {...props} icon="add" style={styles.button} />;
+interface FloatingButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
+  bottomInset: number;
+}
+
+export function FloatingButton({ bottomInset, ...button }: FloatingButtonProps) {
+  return (
+    <Button {...button} icon="add" style={[styles.button, { bottom: GUTTER + bottomInset }]} />
+  );
 }
 
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: GUTTER,
-    bottom: GUTTER,
     maxWidth: '90%',
     paddingRight: SPACING.xl,
     borderRadius: RADIUS.full,

@@ -31,8 +31,7 @@ export function Screen({ children, header, footer, floatingAction, isSurface }: 
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-  // A floating button is positioned against the content, which must then end above the home bar.
-  const reservedInset = footer || floatingAction ? bottomInset : 0;
+  const reservedInset = footer ? bottomInset : 0;
   const clearance = bottomInset - reservedInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0);
   const backgroundColor = isSurface ? colors.surface : colors.background;
   const barStyle = { backgroundColor: colors.surface, borderColor: colors.divider };
@@ -50,7 +49,9 @@ export function Screen({ children, header, footer, floatingAction, isSurface }: 
       <OfflineBar />
       <View style={styles.flexible}>
         <BottomClearanceContext value={clearance + SPACING.lg}>{children}</BottomClearanceContext>
-        {floatingAction && <FloatingButton {...floatingAction} />}
+        {floatingAction && (
+          <FloatingButton {...floatingAction} bottomInset={bottomInset - reservedInset} />
+        )}
       </View>
       {footer ? <View style={[barStyle, styles.footer]}>{footer}</View> : null}
       <View style={[!!footer && barStyle, { height: reservedInset }]} />
