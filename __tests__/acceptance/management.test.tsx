@@ -119,6 +119,7 @@ describe('removal', () => {
     await removeMember('Daniel');
 
     expect(await waitUntil(() => !isStored())).toBe(true);
+    expect(device.files.clearSharedFiles).toHaveBeenCalled();
   });
 
   it('stops pushes', async () => {
@@ -165,6 +166,17 @@ describe('verification', () => {
 
     await app.press(/^Notifications/);
     await app.press(/New request to join/);
+
+    expect(await app.findByRole('button', { name: 'Approve Sofia' })).toBeOnTheScreen();
+  });
+
+  it('switches to the queue from a push that arrives while Management is open', async () => {
+    const app = await launchRegisteredApp(manager);
+    await app.press(/^Management/);
+    await app.press('Property', 'radio');
+    await seedApplicant(complex, { displayName: 'Sofia' });
+
+    await app.press('New notification: New request to join');
 
     expect(await app.findByRole('button', { name: 'Approve Sofia' })).toBeOnTheScreen();
   });

@@ -69,3 +69,11 @@ it('shares the latest content when a file name is reused', async () => {
 
   expect(readSharedContent()).toBe('second');
 });
+
+it('deletes the shared files on request', async () => {
+  await files.shareCsvFile('requests.csv', 'content');
+
+  await files.clearSharedFiles();
+
+  expect([...fileContents.keys()]).toEqual([]);
+});

@@ -18,6 +18,7 @@ import {
   seedRequestEvent,
   seedRequestNote,
 } from './maintenance';
+import { seedAuditEntry } from './management';
 import { seedListing, seedLostFoundItem } from './marketplace';
 import { seedConversationReport, seedReport } from './moderation';
 import { firestore } from './server';
@@ -30,6 +31,20 @@ const CONTACT_PATTERN = /odalys|quintero|555\W?0166/i;
 export function seedRosterRow({ complexId, email }) {
   const row = { complexId, email, displayName: 'QUINTERO, Odalys', towerId: 'tower', unit: '101' };
   return writeDocument(`roster/${createId()}`, row);
+}
+
+/** Seeds the documents that only a manager writes, each holding `text`. */
+async function seedManagerRecords(complex, { manager, colleague, text }) {
+  const actorId = manager.userId;
+  const announcements = await Promise.all([
+    seedAnnouncement(manager, { body: text }),
+    seedAnnouncement(colleague, { resolverId: actorId, resolutionNote: text }),
+  ]);
+  const { userId } = await seedResident(complex, { status: 'rejected', rejectReason: text });
+  await Promise.all([
+    ...announcements.map(({ id }) => seedNotification(colleague, { actorId, targetId: id, text })),
+    seedAuditEntry(complex, { action: 'memberRejected', actorId, subjectUserId: userId }),
+  ]);
 }
 
 /** Seeds a member who has used every feature, and has typed their details wherever they could. */
@@ -60,7 +75,7 @@ export async function seedActiveMember(complex, overrides = {}) {
     seedReport(neighbor, post),
     seedRequestEvent(request, { text }),
     seedRequestNote(request, manager, { text }),
-    seedIssueFollow(await seedKnownIssue(request), member),
+    seedIssueFollow(await seedKnownIssue(request, { title: text }), member),
     seedNotification(member, { text }),
     seedNotification(neighbor, { type: 'message', actorId: member.userId, text }),
     writeDocument(`pushes/${createId()}`, {
@@ -71,8 +86,7 @@ export async function seedActiveMember(complex, overrides = {}) {
     }),
   ]);
   if (member.role === 'manager') {
-    const { id } = await seedAnnouncement(member, { body: text });
-    await seedNotification(neighbor, { actorId: member.userId, targetId: id, text });
+    await seedManagerRecords(complex, { manager: member, colleague: manager, text });
   }
   return { member, neighbor };
 }

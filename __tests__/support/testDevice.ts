@@ -55,7 +55,11 @@ export function createTestDevice() {
       clearNotifications: jest.fn(async () => {}),
       onOpen: jest.fn(() => () => {}),
     },
-    files: { pickCsvFile: jest.fn(async () => null), shareCsvFile: jest.fn(async () => {}) },
+    files: {
+      pickCsvFile: jest.fn(async () => null),
+      shareCsvFile: jest.fn(async () => {}),
+      clearSharedFiles: jest.fn(async () => {}),
+    },
     openSettings: jest.fn(async () => {}),
   };
 }

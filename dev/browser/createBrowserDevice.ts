@@ -28,6 +28,7 @@ const files: FileExchange = {
     const readBytes = async () => new Uint8Array(await file.arrayBuffer());
     return { name: file.name, byteCount: file.size, readBytes };
   },
+  clearSharedFiles: async () => {},
   shareCsvFile: async (fileName, content) => {
     const href = `data:text/csv;charset=utf-8,${encodeURIComponent(content)}`;
     Object.assign(document.createElement('a'), { href, download: fileName }).click();

@@ -1,5 +1,6 @@
-import { Filter, type Firestore, type Query } from 'firebase-admin/firestore';
+import { FieldPath, Filter, type Firestore, type Query } from 'firebase-admin/firestore';
 import type { Announcement } from '../../../src/domain/announcement';
+import type { AuditEntry } from '../../../src/domain/audit';
 import type { Conversation } from '../../../src/domain/conversation';
 import { anonymizeMentions } from '../../../src/domain/mention';
 import type { Post, Reply } from '../../../src/domain/post';
@@ -17,8 +18,10 @@ interface Anonymization {
 
 /** The fields that hold free text, by collection. */
 const TEXT_FIELDS = {
-  announcements: ['title', 'body'],
+  announcements: ['title', 'body', 'resolutionNote'],
+  knownIssues: ['title'],
   maintenanceRequests: ['title', 'description'],
+  memberships: ['rejectReason'],
   messages: ['text'],
   notifications: ['title', 'text'],
   posts: ['text'],
@@ -31,14 +34,14 @@ async function findIds(query: Query): Promise<string[]> {
   return (await query.select().get()).docs.map(document => document.id);
 }
 
-/** Masks the documents whose `fieldName` equals `value`. */
+/** Masks the documents whose `field` equals `value`. */
 function maskDocuments(
   { firestore, maskText }: Anonymization,
   collectionName: keyof typeof TEXT_FIELDS,
-  fieldName: string,
+  field: string | FieldPath,
   value: string,
 ): Promise<void> {
-  const query = firestore.collection(collectionName).where(fieldName, '==', value);
+  const query = firestore.collection(collectionName).where(field, '==', value);
   return rewriteDocuments<Record<string, string | null>>(query, row =>
     Object.fromEntries(
       TEXT_FIELDS[collectionName].flatMap(name => (row[name] ? [[name, maskText(row[name])]] : [])),
@@ -87,20 +90,37 @@ async function anonymizeRequests(anonymization: Anonymization): Promise<void> {
       maskDocuments(anonymization, 'requestEvents', 'requestId', requestId),
       maskDocuments(anonymization, 'requestNotes', 'requestId', requestId),
       maskDocuments(anonymization, 'notifications', 'targetId', requestId),
+      maskDocuments(anonymization, 'knownIssues', FieldPath.documentId(), requestId),
     ]);
   }
 }
 
 async function anonymizeAnnouncements(anonymization: Anonymization): Promise<void> {
   const { firestore, userId, maskText } = anonymization;
-  const query = firestore.collection('announcements').where('authorId', '==', userId);
-  // An announcement has a notification per resident, so only those that can match are read.
-  for (const { id, title, body } of await readRows<Announcement>(query)) {
-    if (maskText(title) !== title || maskText(body) !== body) {
+  const query = firestore
+    .collection('announcements')
+    .where(
+      Filter.or(Filter.where('authorId', '==', userId), Filter.where('resolverId', '==', userId)),
+    );
+  for (const { id, title, body, resolutionNote } of await readRows<Announcement>(query)) {
+    // An announcement has a notification per resident, so only those that can match are read.
+    if ([title, body, resolutionNote].some(text => text && maskText(text) !== text)) {
       await maskDocuments(anonymization, 'notifications', 'targetId', id);
+      await maskDocuments(anonymization, 'announcements', FieldPath.documentId(), id);
     }
   }
-  await maskDocuments(anonymization, 'announcements', 'authorId', userId);
+}
+
+/** A membership does not record who wrote its `rejectReason`, but the audit log does. */
+async function anonymizeRejectReasons(anonymization: Anonymization): Promise<void> {
+  const { firestore, userId } = anonymization;
+  const query = firestore
+    .collection('auditLog')
+    .where('actorId', '==', userId)
+    .where('action', 'in', ['memberRejected', 'memberRemoved']);
+  for (const { subjectUserId } of await readRows<AuditEntry>(query)) {
+    await maskDocuments(anonymization, 'memberships', FieldPath.documentId(), subjectUserId);
+  }
 }
 
 async function anonymizeReports({ firestore, userId, maskText }: Anonymization): Promise<void> {
@@ -133,6 +153,7 @@ export async function anonymizeKeptDocuments(
     anonymizeConversations(anonymization),
     anonymizeRequests(anonymization),
     anonymizeAnnouncements(anonymization),
+    anonymizeRejectReasons(anonymization),
     anonymizeReports(anonymization),
   ]);
 }

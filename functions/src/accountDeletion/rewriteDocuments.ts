@@ -1,6 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentData, Query } from 'firebase-admin/firestore';
-import { readRow, toRow } from '../core/documents';
+import { splitIntoChunks } from '../../../src/domain/arrays';
+import { toRow } from '../core/documents';
+
+const DOCUMENTS_PER_TRANSACTION = 200;
 
 /** Writes the fields that `getFields` returns to each matching document that they would change. */
 export async function rewriteDocuments<Row extends object>(
@@ -11,13 +14,14 @@ export async function rewriteDocuments<Row extends object>(
     const row = toRow<Row>(document);
     return !isDeepStrictEqual(row, { ...row, ...getFields(row) });
   });
-  for (const { ref } of changedDocuments) {
-    // Another user can edit or delete the document after the query.
+  const references = changedDocuments.map(document => document.ref);
+  for (const chunk of splitIntoChunks(references, DOCUMENTS_PER_TRANSACTION)) {
+    // Another user can edit or delete a document after the query.
     await query.firestore.runTransaction(async transaction => {
-      const row = await readRow<Row>(ref, transaction);
-      if (row) {
-        transaction.update(ref, getFields(row));
-      }
+      const documents = await transaction.getAll(...chunk);
+      documents
+        .filter(document => document.exists)
+        .forEach(document => transaction.update(document.ref, getFields(toRow<Row>(document))));
     });
   }
 }

@@ -70,6 +70,8 @@ export interface FileExchange {
   /** Returns null when the user cancels. */
   pickCsvFile(): Promise<PickedFile | null>;
   shareCsvFile(fileName: string, content: string): Promise<void>;
+  /** Deletes the files that `shareCsvFile` has written. */
+  clearSharedFiles(): Promise<void>;
 }
 
 /** Props of the modal date picker. Dates are calendar dates in `YYYY-MM-DD` format. */

@@ -35,7 +35,11 @@ export function createSessionStore(services: Services, connection: ConnectionSto
     function clearMemberData({ storage }: AccountSession): void {
       storage.memberCache.clear();
       storage.drafts.clear();
-      Promise.allSettled([device.photoPicker.clearPhotos(), services.push.gateway.unregister()]);
+      Promise.allSettled([
+        device.photoPicker.clearPhotos(),
+        device.files.clearSharedFiles(),
+        services.push.gateway.unregister(),
+      ]);
     }
 
     function syncMemberSession(account: AccountSession): void {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange, PickedFile } from '../../../domain/interfaces/Device';
 import { ROSTER_LIMITS } from '../../../domain/roster';
@@ -14,7 +14,7 @@ const CSV_MIME_TYPES = [
 ];
 
 export function createFileExchange(): FileExchange {
-  return { pickCsvFile, shareCsvFile };
+  return { pickCsvFile, shareCsvFile, clearSharedFiles };
 }
 
 async function pickCsvFile(): Promise<PickedFile | null> {
@@ -47,9 +47,22 @@ async function loadFile(file: File, name: string): Promise<PickedFile> {
 }
 
 async function shareCsvFile(fileName: string, content: string): Promise<void> {
+  const directory = getSharedDirectory();
+  directory.create({ idempotent: true });
   // The file stays in the cache: on Android, the receiver can read it after `shareAsync` resolves.
-  const file = new File(Paths.cache, fileName);
+  const file = new File(directory, fileName);
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+async function clearSharedFiles(): Promise<void> {
+  const directory = getSharedDirectory();
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../domain/text';
 import { Header } from '../../components/frame/Header';
@@ -7,7 +6,7 @@ import { Screen } from '../../components/frame/Screen';
 import { formatBadgeCount, IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { GUTTER, SPACING } from '../../constants/layout';
-import { useRouteParams } from '../../navigation/types';
+import { useRouteParams, type Routes } from '../../navigation/types';
 import { ReportQueue } from '../moderation/ReportQueue';
 import { ApplicantQueue } from './applicants/ApplicantQueue';
 import { PropertySettings } from './property/PropertySettings';
@@ -18,8 +17,9 @@ function formatSegmentLabel(title: string, count: number): string {
 }
 
 export function ManagementScreen() {
-  const { navigate } = useNavigation();
-  const [section, setSection] = useState(useRouteParams<'Management'>().section);
+  const { navigate, setParams } = useNavigation<NavigationProp<Routes, 'Management'>>();
+  // A route param, so that a notification can switch the section while this screen is open.
+  const { section } = useRouteParams<'Management'>();
   const { applicantCount, reportCount } = useWaitingCounts();
   const membersButton = (
     <IconButton icon="people" label="Members" onPress={() => navigate('Members')} />
@@ -34,7 +34,7 @@ export function ManagementScreen() {
             { value: 'property', label: 'Property' },
           ]}
           value={section}
-          onChange={setSection}
+          onChange={value => setParams({ section: value })}
         />
       </View>
       {section === 'applicants' && <ApplicantQueue />}

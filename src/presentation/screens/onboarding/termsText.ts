@@ -72,6 +72,7 @@ export const PRIVACY_NOTICE: TermsText = {
       paragraphs: [
         'Your name, e-mail, tower and unit, your phone if you add one, and when you agreed to this notice. The office may also add its own list of residents, to check who lives here.',
         'What you write and upload: posts, replies, listings, lost and found items, messages, maintenance requests and reports. Photos are saved without their location.',
+        'What the office writes about you: its notes on your requests, and its reason if it rejects or removes you.',
         'Your settings, who you block, the issues you follow, your notifications, which announcements and messages you have read, how often you post each day, and a code that sends alerts to your phone.',
       ],
     },

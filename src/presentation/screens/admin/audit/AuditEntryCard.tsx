@@ -4,12 +4,13 @@ import type { AuditAction, AuditEntry } from '../../../../domain/audit';
 import { joinDetails } from '../../../../domain/text';
 import { formatDateTime } from '../../../../domain/time';
 import { Card } from '../../../components/Card';
-import type { IconName } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../constants/colors';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useColors } from '../../../hooks/useTheme';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useMemberServices } from '../../../providers/contexts';
 
@@ -76,11 +77,12 @@ function useMemberName(userId: string): string {
 
 export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entry: AuditEntry }) {
   const { navigate } = useNavigation();
+  const colors = useColors();
   const { icon, tone, formatTitle } = ACTION_DISPLAYS[entry.action];
   const content = CONTENT_LABELS[entry.targetType ?? ''] ?? 'content';
   const title = formatTitle(useMemberName(entry.subjectUserId), content);
   const time = formatDateTime(entry.createdAt, useTimeContext());
-  const details = joinDetails(`By ${useMemberName(entry.actorId)}`, time);
+  const byline = `By ${useMemberName(entry.actorId)}`;
 
   // Hidden content is in no list, so this is where a manager finds it again to restore it.
   function openSubject(): void {
@@ -97,15 +99,19 @@ export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entr
   }
 
   return (
-    <Card label={joinDetails(title, details)} onPress={openSubject}>
+    <Card label={joinDetails(title, byline, time)} onPress={openSubject}>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={40} />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" isSecondary>
-            {details}
+            {byline}
+          </Text>
+          <Text variant="caption" isSecondary>
+            {time}
           </Text>
         </Column>
+        <Icon name="chevron-right" color={colors.secondaryText} />
       </Row>
     </Card>
   );

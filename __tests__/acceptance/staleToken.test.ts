@@ -1,8 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
+import { createEmulatorClient } from '../../dev/emulatorClient';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { handleUpdateMembership } from '../../functions/src/membership/updateMembership';
 import { callFunction } from '../../src/data/callFunction';
+import { createId } from '../../src/domain/ids';
 import { seedComplex, seedManager } from '../support/builders';
-import { launchApp } from '../support/launchApp';
 import { server } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
@@ -44,14 +49,21 @@ describe.each([
 
   beforeEach(async () => {
     complex = await seedComplex();
-    const { userId, ...manager } = await seedManager(complex);
-    const colleagueApp = await launchApp(await seedManager(complex));
+    const { userId, email } = await seedManager(complex);
+    const colleague = await seedManager(complex);
     await waitUntil(async () => (await server.auth.getUser(userId)).customClaims);
-    ({ client } = await launchApp(manager));
-    await callFunction(colleagueApp.client, 'updateMembership', { userId, ...change });
+    client = createEmulatorClient({
+      host: '127.0.0.1',
+      persistence: inMemoryPersistence,
+      appName: createId(),
+    });
+    await signInWithEmailAndPassword(client.auth, email, TEST_PASSWORD);
+    await handleUpdateMembership(server, { userId: colleague.userId, data: { userId, ...change } });
     const { claims } = await client.auth.currentUser.getIdTokenResult();
     expect(claims).toMatchObject({ role: 'manager', status: 'approved' });
   });
+
+  afterEach(() => deleteApp(client.app));
 
   it('is refused by the rules', async () => {
     const documents = query(
