@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { getMonthStart } from '../../src/domain/calendarMonth';
 import { formatDuration, getMonthInsights } from '../../src/domain/requestInsights';
-import {
-  createTally,
-  listMilestones,
-  recordMilestone,
-  summarizeTally,
-} from '../../src/domain/requestTally';
+import { listMilestones, recordMilestone, summarizeTally } from '../../src/domain/requestTally';
 import { MINUTE_MS } from '../../src/domain/time';
 
 const SEED = 5;
@@ -14,11 +9,11 @@ const CREATED_AT = Date.parse('2027-01-01T12:00Z');
 const MINUTES_IN_YEAR = 525_600;
 
 function buildTally(durationsInMinutes) {
-  const tally = createTally();
+  const tally = {};
   for (const minutes of durationsInMinutes) {
     const endTime = CREATED_AT + minutes * MINUTE_MS;
     const request = { createdAt: CREATED_AT, acknowledgedAt: endTime, resolvedAt: endTime };
-    listMilestones(request, 'UTC').forEach(milestone => recordMilestone(tally, milestone, 1));
+    listMilestones(request, 'UTC').forEach(milestone => recordMilestone(tally, milestone));
   }
   return tally;
 }
@@ -50,11 +45,11 @@ describe('median duration', () => {
 });
 
 it('keeps a tally of 50,000 different durations under 100 KB', () => {
-  const tally = createTally();
+  const tally = {};
   for (let index = 0; index < 50_000; index += 1) {
     const elapsedMinutes = Number((index * 10).toPrecision(3));
-    recordMilestone(tally, { kind: 'acknowledged', elapsedMinutes }, 1);
-    recordMilestone(tally, { kind: 'resolved', elapsedMinutes }, 1);
+    recordMilestone(tally, { kind: 'acknowledged', elapsedMinutes });
+    recordMilestone(tally, { kind: 'resolved', elapsedMinutes });
   }
 
   expect(JSON.stringify(tally).length).toBeLessThan(100_000);
@@ -65,7 +60,7 @@ it('stores durations that agree in three digits under one key', () => {
 });
 
 it('carries the backlog through a month without activity', () => {
-  const figures = { openedCount: 5, resolvedCount: 1, cancelledCount: 1 };
+  const figures = { openedCount: 4, reopenedCount: 1, resolvedCount: 1, cancelledCount: 1 };
   const data = {
     summaries: [{ month: '2027-03', figuresByScope: { pool: figures } }],
     backlog: { countsByScope: { pool: 7 } },

@@ -1,5 +1,5 @@
 import { buildInsightDocuments } from '../../dev/seed/requestInsights';
-import { syncInsights } from '../../functions/src/maintenance/syncInsights';
+import { getSummaryPath, syncInsights } from '../../functions/src/maintenance/syncInsights';
 import { ALL_AREAS, getMonthInsights } from '../../src/domain/requestInsights';
 import { seedComplex } from '../support/builders';
 import { findDocuments, readDocument } from '../support/documents';
@@ -91,13 +91,18 @@ describe('a request resolved in January', () => {
     await deliverEvent(request);
   });
 
-  async function deliverStaleEventAfter(changes) {
-    await firestore.doc(`maintenanceRequests/${request.id}`).update(changes);
+  async function reopenAt(localTime, resolvedAt = null) {
+    const reopening = {
+      resolvedAt: parseLocalTime(FIXTURE[0][3]).getTime(),
+      reopenedAt: parseLocalTime(localTime).getTime(),
+    };
+    const reference = firestore.doc(`maintenanceRequests/${request.id}`);
+    await reference.update({ resolvedAt, reopenings: [reopening] });
     await deliverEvent(request);
   }
 
-  it('returns to the backlog when it is reopened', async () => {
-    await deliverStaleEventAfter({ resolvedAt: null });
+  it("returns to January's backlog when it is reopened in January", async () => {
+    await reopenAt('01-31T23:00');
 
     expect(await readInsights(complex, '2027-01')).toMatchObject({
       resolvedCount: 0,
@@ -106,23 +111,51 @@ describe('a request resolved in January', () => {
     });
   });
 
-  it('counts only in February when it is resolved again then', async () => {
-    await deliverStaleEventAfter({ resolvedAt: parseLocalTime('02-03T09:00') });
+  it('counts once when it is reopened and resolved again in January', async () => {
+    await reopenAt('01-12T09:00', parseLocalTime('01-13T09:00'));
 
-    expect((await readInsights(complex, '2027-01')).resolvedCount).toBe(0);
-    expect((await readInsights(complex, '2027-02')).resolvedCount).toBe(1);
+    expect((await readInsights(complex, '2027-01')).resolvedCount).toBe(1);
+  });
+
+  it("leaves January's figures unchanged when it is reopened in February", async () => {
+    const expected = await readInsights(complex, '2027-01');
+
+    await reopenAt('02-01T09:00');
+
+    expect(await readInsights(complex, '2027-01')).toEqual(expected);
+  });
+
+  it("joins February's backlog when it is reopened in February", async () => {
+    await reopenAt('02-01T09:00');
+
+    expect((await readInsights(complex, '2027-02')).backlogCount).toBe(1);
+  });
+
+  it('counts in February too when it is reopened and resolved again then', async () => {
+    await reopenAt('02-01T09:00', parseLocalTime('02-03T09:00'));
+
+    expect(await readInsights(complex, '2027-02')).toMatchObject({
+      resolvedCount: 1,
+      backlogCount: 0,
+    });
+  });
+
+  it('gets its summary on redelivery when only the tallies were written', async () => {
+    await firestore.doc(getSummaryPath({ ...complex, month: '2027-01' })).delete();
+
+    await deliverEvent(request);
+
+    expect((await readInsights(complex, '2027-01')).resolvedCount).toBe(1);
   });
 });
 
-it('counts each of 30 simultaneous requests once, with redelivery', async () => {
+it('counts each of 30 simultaneous requests once', async () => {
   const complex = await seedComplex({ timezone: TIMEZONE });
   const row = ['elevator', '01-10T09:00'];
   const requests = await Promise.all(
     Array.from({ length: 30 }, () => seedFixtureRow(complex, row)),
   );
 
-  // A transaction can run out of attempts under contention, and its event is then redelivered.
-  await Promise.allSettled(requests.map(deliverEvent));
   await Promise.all(requests.map(deliverEvent));
 
   expect(await readInsights(complex, '2027-01')).toMatchObject({

@@ -154,6 +154,16 @@ describe('reopening', () => {
 
     expect(await readRequest(request)).toMatchObject({ resolvedAt: null, isStillBroken: false });
   });
+
+  it('records the withdrawn resolution', async () => {
+    const request = await seedRequest(resident, RESOLVED);
+
+    await updateStatus(manager, [request], { ...REOPENING, text: 'Leaking again' });
+
+    expect((await readRequest(request)).reopenings).toEqual([
+      { resolvedAt: RESOLVED.resolvedAt.getTime(), reopenedAt: expect.any(Number) },
+    ]);
+  });
 });
 
 describe('many requests', () => {

@@ -26,16 +26,23 @@ function getStatusAfter(steps: DemoStep[]): RequestStatus {
 function buildStatusFields(demo: DemoRequest) {
   const status = getStatusAfter(demo.steps);
   const findTime = (toStatus: RequestStatus) => {
-    const step = demo.steps.find(candidate => candidate.toStatus === toStatus);
+    const step = demo.steps.filter(candidate => candidate.toStatus === toStatus).at(-1);
     return step ? getStepTime(demo, step) : null;
   };
+  const resolvedAt = findTime('resolved');
+  const reopenedAt = status === 'in_progress' ? findTime(status) : null;
+  const reopenings =
+    resolvedAt && reopenedAt
+      ? [{ resolvedAt: resolvedAt.getTime(), reopenedAt: reopenedAt.getTime() }]
+      : [];
   return {
     status,
     isStillBroken: demo.steps.at(-1)?.isStillBroken ?? false,
     createdAt: getStepTime(demo),
     updatedAt: findTime(status) ?? getStepTime(demo),
     acknowledgedAt: findTime('acknowledged'),
-    resolvedAt: status === 'in_progress' ? null : findTime('resolved'),
+    resolvedAt: reopenedAt ? null : resolvedAt,
+    reopenings,
     cancelledAt: findTime('cancelled'),
   };
 }

@@ -1,17 +1,17 @@
 import {
   getSummaryPath,
   getTallyPath,
-  type MonthTally,
+  type TallyKey,
 } from '../../functions/src/maintenance/syncInsights';
 import type { MaintenanceRequest } from '../../src/domain/maintenance';
 import { ALL_AREAS, type RequestSummary } from '../../src/domain/requestInsights';
 import {
-  createTally,
-  isInBacklog,
+  countBacklog,
   listMilestones,
   recordMilestone,
   summarizeTally,
   type RequestTimes,
+  type Tally,
 } from '../../src/domain/requestTally';
 
 type CountedRequest = RequestTimes & Pick<MaintenanceRequest, 'id' | 'areaId'>;
@@ -22,7 +22,7 @@ export function buildInsightDocuments(
   { complexId, timezone }: { complexId: string; timezone: string },
 ): Record<string, object> {
   const countedRequests: Record<string, object> = {};
-  const tallies: Record<string, MonthTally> = {};
+  const tallies: Record<string, TallyKey & { tally: Tally }> = {};
   const summaries: Record<string, Omit<RequestSummary, 'id'>> = {};
   const countsByScope: Record<string, number> = {};
 
@@ -30,11 +30,11 @@ export function buildInsightDocuments(
     const milestones = listMilestones(request, timezone);
     countedRequests[`countedRequests/${request.id}`] = { complexId, milestones };
     for (const scope of [ALL_AREAS, request.areaId]) {
-      countsByScope[scope] = (countsByScope[scope] ?? 0) + Number(isInBacklog(milestones));
+      countsByScope[scope] = (countsByScope[scope] ?? 0) + countBacklog(milestones);
       for (const milestone of milestones) {
         const key = { complexId, month: milestone.month, scope };
-        const row = (tallies[getTallyPath(key)] ??= { ...key, tally: createTally() });
-        recordMilestone(row.tally, milestone, 1);
+        const row = (tallies[getTallyPath(key)] ??= { ...key, tally: {} });
+        recordMilestone(row.tally, milestone);
       }
     }
   }

@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { array, object, string, type InferType } from 'yup';
 import type { Area } from './property';
 import {
   isReopening,
@@ -34,6 +34,9 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   high: 'High',
 };
 
+/** A resolution that a manager withdrew. Its times are stored as numbers. */
+const reopeningSchema = object({ resolvedAt: field.time, reopenedAt: field.time });
+
 /** Outlives its resident's account, so it holds no name, e-mail or phone. */
 export const maintenanceRequestSchema = defineDocument({
   residentId: field.text,
@@ -55,8 +58,9 @@ export const maintenanceRequestSchema = defineDocument({
   /** The resident has disputed the current resolution. */
   isStillBroken: field.flag,
   acknowledgedAt: field.optionalTime,
-  /** The latest resolution. Reopening clears it. */
+  /** The latest resolution. Reopening moves it to `reopenings`. */
   resolvedAt: field.optionalTime,
+  reopenings: array(reopeningSchema).optional(),
   cancelledAt: field.optionalTime,
 });
 export type MaintenanceRequest = InferType<typeof maintenanceRequestSchema>;

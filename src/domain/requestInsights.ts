@@ -13,6 +13,8 @@ const optionalNumber = number().nullable().default(null);
 const monthFiguresSchema = object({
   openedCount: field.integer,
   resolvedCount: field.integer,
+  /** Only the requests that were resolved in an earlier month. */
+  reopenedCount: field.integer,
   cancelledCount: field.integer,
   medianMinutesToAcknowledge: optionalNumber,
   medianMinutesToResolve: optionalNumber,
@@ -51,10 +53,16 @@ export interface MonthInsights extends MonthFigures {
 const NO_ACTIVITY: MonthFigures = {
   openedCount: 0,
   resolvedCount: 0,
+  reopenedCount: 0,
   cancelledCount: 0,
   medianMinutesToAcknowledge: null,
   medianMinutesToResolve: null,
 };
+
+function getBacklogGrowth(figures: MonthFigures): number {
+  const { openedCount, reopenedCount, resolvedCount, cancelledCount } = figures;
+  return openedCount + reopenedCount - resolvedCount - cancelledCount;
+}
 
 /** The backlog is worked back from the present, so no summary before `month` is needed. */
 export function getMonthInsights(
@@ -65,11 +73,7 @@ export function getMonthInsights(
   const getFigures = (summary?: RequestSummary) => summary?.figuresByScope[scope] ?? NO_ACTIVITY;
   const laterGrowth = summaries
     .filter(summary => summary.month > month)
-    .map(getFigures)
-    .reduce(
-      (sum, later) => sum + later.openedCount - later.resolvedCount - later.cancelledCount,
-      0,
-    );
+    .reduce((sum, summary) => sum + getBacklogGrowth(getFigures(summary)), 0);
   return {
     ...getFigures(summaries.find(summary => summary.month === month)),
     backlogCount: (backlog?.countsByScope[scope] ?? 0) - laterGrowth,

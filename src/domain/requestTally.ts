@@ -6,16 +6,20 @@ import { MINUTE_MS } from './time';
 /** Bounds a histogram at 900 keys per power of ten, and the error of a median at 0.5%. */
 const SIGNIFICANT_DIGITS = 3;
 
-const MILESTONE_FIELDS = [
-  ['opened', 'createdAt'],
-  ['acknowledged', 'acknowledgedAt'],
-  ['resolved', 'resolvedAt'],
-  ['cancelled', 'cancelledAt'],
-] as const;
+type MilestoneKind = 'opened' | 'acknowledged' | 'resolved' | 'reopened' | 'cancelled';
 
-type MilestoneKind = (typeof MILESTONE_FIELDS)[number][0];
+const BACKLOG_CHANGES: Record<MilestoneKind, number> = {
+  opened: 1,
+  acknowledged: 0,
+  resolved: -1,
+  reopened: 1,
+  cancelled: -1,
+};
 
-export type RequestTimes = Pick<MaintenanceRequest, (typeof MILESTONE_FIELDS)[number][1]>;
+export type RequestTimes = Pick<
+  MaintenanceRequest,
+  'createdAt' | 'acknowledgedAt' | 'resolvedAt' | 'cancelledAt' | 'reopenings'
+>;
 
 export interface Milestone {
   kind: MilestoneKind;
@@ -28,39 +32,57 @@ export interface Milestone {
 type Histogram = Record<string, number>;
 
 /** The milestones of one month, in one area or in all of them. */
-export type Tally = Record<MilestoneKind, Histogram>;
+export type Tally = Partial<Record<MilestoneKind, Histogram>>;
 
-export function createTally(): Tally {
-  return { opened: {}, acknowledged: {}, resolved: {}, cancelled: {} };
-}
-
+/**
+ * A resolution that is reopened within its month is omitted. One that is reopened later stays, so
+ * that the figures of a finished month never change.
+ */
 export function listMilestones(request: RequestTimes, timezone: string): Milestone[] {
-  return MILESTONE_FIELDS.flatMap(([kind, fieldName]) => {
-    const time = request[fieldName];
+  const getMonth = (time: number) => getCalendarMonth(time, timezone);
+
+  function createMilestone(kind: MilestoneKind, time: number | null): Milestone | null {
     if (!time) {
-      return [];
+      return null;
     }
     const minutes = Math.round((time - request.createdAt) / MINUTE_MS);
     const elapsedMinutes = Number(minutes.toPrecision(SIGNIFICANT_DIGITS));
-    return [{ kind, month: getCalendarMonth(time, timezone), elapsedMinutes }];
-  });
-}
-
-/** Adds `milestone` to `tally` in place, or removes it if `change` is -1. */
-export function recordMilestone(tally: Tally, milestone: Milestone, change: 1 | -1): void {
-  const histogram = tally[milestone.kind];
-  const count = (histogram[milestone.elapsedMinutes] ?? 0) + change;
-  if (count === 0) {
-    delete histogram[milestone.elapsedMinutes];
-  } else {
-    histogram[milestone.elapsedMinutes] = count;
+    return { kind, month: getMonth(time), elapsedMinutes };
   }
+
+  const lateReopenings = (request.reopenings ?? []).filter(
+    ({ resolvedAt, reopenedAt }) => getMonth(resolvedAt) < getMonth(reopenedAt),
+  );
+  return [
+    createMilestone('opened', request.createdAt),
+    createMilestone('acknowledged', request.acknowledgedAt),
+    ...lateReopenings.flatMap(({ resolvedAt, reopenedAt }) => [
+      createMilestone('resolved', resolvedAt),
+      createMilestone('reopened', reopenedAt),
+    ]),
+    createMilestone('resolved', request.resolvedAt),
+    createMilestone('cancelled', request.cancelledAt),
+  ].filter(milestone => milestone !== null);
 }
 
-/** Whether a request with these milestones is part of the backlog. */
-export function isInBacklog(milestones: Milestone[]): boolean {
-  const kinds = milestones.map(milestone => milestone.kind);
-  return kinds.includes('opened') && !kinds.includes('resolved') && !kinds.includes('cancelled');
+/** Every month in which the request has a milestone, or has had one. */
+export function listAffectedMonths(request: RequestTimes, timezone: string): string[] {
+  const months = [
+    ...listMilestones(request, timezone).map(milestone => milestone.month),
+    ...(request.reopenings ?? []).map(({ resolvedAt }) => getCalendarMonth(resolvedAt, timezone)),
+  ];
+  return [...new Set(months)];
+}
+
+/** Adds `milestone` to `tally` in place. */
+export function recordMilestone(tally: Tally, { kind, elapsedMinutes }: Milestone): void {
+  const histogram = (tally[kind] ??= {});
+  histogram[elapsedMinutes] = (histogram[elapsedMinutes] ?? 0) + 1;
+}
+
+/** Returns 1 for the milestones of an open request, and otherwise 0. */
+export function countBacklog(milestones: Milestone[]): number {
+  return milestones.reduce((sum, milestone) => sum + BACKLOG_CHANGES[milestone.kind], 0);
 }
 
 function listSortedMinutes(histogram: Histogram): number[] {
@@ -69,14 +91,14 @@ function listSortedMinutes(histogram: Histogram): number[] {
     .sort((first, second) => first - second);
 }
 
-function computeMedian(histogram: Histogram): number | null {
+function computeMedian(histogram: Histogram = {}): number | null {
   const minutes = listSortedMinutes(histogram);
   const lower = minutes[Math.floor((minutes.length - 1) / 2)];
   const upper = minutes[Math.floor(minutes.length / 2)];
   return lower === undefined || upper === undefined ? null : (lower + upper) / 2;
 }
 
-function countRequests(histogram: Histogram): number {
+function countRequests(histogram: Histogram = {}): number {
   return Object.values(histogram).reduce((sum, count) => sum + count, 0);
 }
 
@@ -84,6 +106,7 @@ export function summarizeTally(tally: Tally): MonthFigures {
   return {
     openedCount: countRequests(tally.opened),
     resolvedCount: countRequests(tally.resolved),
+    reopenedCount: countRequests(tally.reopened),
     cancelledCount: countRequests(tally.cancelled),
     medianMinutesToAcknowledge: computeMedian(tally.acknowledged),
     medianMinutesToResolve: computeMedian(tally.resolved),

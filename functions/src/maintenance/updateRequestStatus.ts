@@ -11,6 +11,7 @@ import {
 import type { Membership } from '../../../src/domain/membership';
 import {
   canChangeStatus,
+  isReopening,
   REQUEST_STATUSES,
   STATUS_LABELS,
   type RequestStatus,
@@ -29,11 +30,10 @@ const changeSchema = object({
 
 const COMMIT_TIME = FieldValue.serverTimestamp();
 
-const TIME_UPDATES: Partial<Record<RequestStatus, object>> = {
-  acknowledged: { acknowledgedAt: COMMIT_TIME },
-  in_progress: { resolvedAt: null },
-  resolved: { resolvedAt: COMMIT_TIME },
-  cancelled: { cancelledAt: COMMIT_TIME },
+const TIME_FIELDS: Partial<Record<RequestStatus, keyof MaintenanceRequest>> = {
+  acknowledged: 'acknowledgedAt',
+  resolved: 'resolvedAt',
+  cancelled: 'cancelledAt',
 };
 
 interface Target {
@@ -93,6 +93,16 @@ function createConflictError(conflicts: Target[], { fromStatus }: StatusChange):
   );
 }
 
+function buildTimeUpdates({ resolvedAt }: MaintenanceRequest, change: StatusChange): object {
+  if (isReopening(change) && resolvedAt) {
+    // An array element cannot hold a server timestamp.
+    const reopenings = FieldValue.arrayUnion({ resolvedAt, reopenedAt: Date.now() });
+    return { resolvedAt: null, reopenings };
+  }
+  const fieldName = TIME_FIELDS[change.toStatus];
+  return fieldName ? { [fieldName]: COMMIT_TIME } : {};
+}
+
 function writeStatus(
   { firestore }: ServerContext,
   transaction: Transaction,
@@ -104,7 +114,7 @@ function writeStatus(
   const statusFields = { status: toStatus, updatedAt: COMMIT_TIME };
   transaction.update(firestore.doc(`maintenanceRequests/${request.id}`), {
     ...statusFields,
-    ...TIME_UPDATES[toStatus],
+    ...buildTimeUpdates(request, change),
     isStillBroken: false,
   });
   transaction.create(firestore.doc(getEventPath(request.id, change)), {

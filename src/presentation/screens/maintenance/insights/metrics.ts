@@ -21,7 +21,7 @@ export const COUNT_METRICS: Metric[] = [
   {
     key: 'resolvedCount',
     label: 'Resolved',
-    description: 'Requests resolved in the month, and not reopened since',
+    description: 'Requests resolved in the month, and not reopened by its end',
     formatValue: formatInteger,
   },
   {
