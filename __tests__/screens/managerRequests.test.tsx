@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native/pure';
+import { BackHandler, Platform } from 'react-native';
 import { buildInsightDocuments } from '../../dev/seed/requestInsights';
 import { addMonths, formatMonth, getCalendarMonth } from '../../src/domain/calendarMonth';
 import { seedArea, seedComplex, seedManager, seedResident } from '../support/builders';
@@ -67,6 +68,7 @@ describe('a selection', () => {
       seedNeighborRequest(complex, { title: 'Heater', status: 'in_progress' }),
     ]),
   );
+  afterEach(() => jest.restoreAllMocks());
 
   async function selectOneElevator() {
     const app = await launchMaintenance(manager);
@@ -80,6 +82,21 @@ describe('a selection', () => {
     const app = await selectOneElevator();
 
     expect(app.getByRole('checkbox', { name: /^Heater/ })).toBeDisabled();
+  });
+
+  it("ends with Android's back button, which then does not leave the tab", async () => {
+    const app = await launchMaintenance(manager);
+    await app.findByText('Heater');
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await app.press('Select');
+    await app.findByText('0 selected');
+    const [, onBackPress] = await waitUntil(() => addListener.mock.lastCall);
+
+    const isHandled = onBackPress();
+
+    await app.waitForAbsence('0 selected');
+    expect(isHandled).toBe(true);
   });
 
   it('moves together with one comment', async () => {

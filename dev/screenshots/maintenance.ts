@@ -18,17 +18,15 @@ async function scrollToText(phone: PreviewPhone, text: string): Promise<void> {
   await element.evaluate(node => node.scrollIntoView({ block: 'center' }));
 }
 
-/** Deactivates every area while `runScene` runs. */
-async function withoutActiveAreas(runScene: () => Promise<void>): Promise<void> {
+/** Removes the documents of a collection that has no trigger, while `runScene` runs. */
+async function withoutDocuments(collectionName: string, runScene: () => Promise<void>) {
   const { firestore } = connectToEmulators();
-  const areas = await firestore.collection('areas').where('active', '==', true).get();
-  const setActive = (active: boolean) =>
-    Promise.all(areas.docs.map(area => area.ref.update({ active })));
-  await setActive(false);
+  const { docs: documents } = await firestore.collection(collectionName).get();
+  await Promise.all(documents.map(document => document.ref.delete()));
   try {
     await runScene();
   } finally {
-    await setActive(true);
+    await Promise.all(documents.map(document => document.ref.set(document.data())));
     await firestore.terminate();
   }
 }
@@ -65,6 +63,10 @@ export const maintenanceScenes: Scene[] = [
       await phone.press(/^Me too/);
       await phone.waitForText('4 followers');
       await capture('known-issue');
+      await withoutDocuments('knownIssues', async () => {
+        await phone.waitForText('No longer available');
+        await capture('known-issue-unavailable');
+      });
     },
   },
   {
@@ -73,6 +75,10 @@ export const maintenanceScenes: Scene[] = [
       await openTab(phone);
       await phone.press(/^The second treadmill/);
       await capture('long-detail');
+      await phone.press('Back');
+      await phone.press('All', 'radio');
+      await phone.press(/^Gate is locked/);
+      await capture('cancelled');
       await phone.press('Back');
       await phone.press('Resolved', 'radio');
       await capture('empty');
@@ -90,7 +96,7 @@ export const maintenanceScenes: Scene[] = [
     run: async (phone, capture) => {
       await openTab(phone);
       await capture('only-known-issues');
-      await withoutActiveAreas(async () => {
+      await withoutDocuments('areas', async () => {
         await phone.press('New request');
         await phone.waitForText('Ask management to add areas');
         await capture('form-no-areas');
@@ -155,6 +161,10 @@ export const maintenanceScenes: Scene[] = [
       await phone.press(/^Time to resolve/, 'radio');
       await scrollToText(phone, 'Time to resolve by area');
       await capture('insights-areas');
+      await withoutDocuments('requestSummaries', async () => {
+        await phone.waitForText('No figures yet');
+        await capture('insights-empty');
+      });
     },
   },
 ];

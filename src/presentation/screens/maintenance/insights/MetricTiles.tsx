@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MonthInsights } from '../../../../domain/requestInsights';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -6,6 +6,9 @@ import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SHADOW, SPACING } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useTheme';
 import { COUNT_METRICS, DURATION_METRICS, formatMetric, type Metric } from './metrics';
+
+/** At the default text size. Tiles share their row equally, and wrap when the text is larger. */
+const MIN_TILE_WIDTH = 88;
 
 interface MetricTilesProps {
   insights: MonthInsights;
@@ -16,9 +19,11 @@ interface MetricTilesProps {
 /** The month's figures. Each one is also the control that charts it. */
 export function MetricTiles({ insights, selectedMetric, onSelect }: MetricTilesProps) {
   const colors = useColors();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
   function renderTile(metric: Metric) {
     const isSelected = metric === selectedMetric;
+    const backgroundColor = isSelected ? colors.primary : colors.surface;
     const value = formatMetric(metric, insights[metric.key]);
     return (
       <Touchable
@@ -27,7 +32,7 @@ export function MetricTiles({ insights, selectedMetric, onSelect }: MetricTilesP
         label={`${metric.label}: ${value}`}
         aria-checked={isSelected}
         onPress={() => onSelect(metric)}
-        style={[styles.tile, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+        style={[styles.tile, { flexBasis, backgroundColor }]}
       >
         <Text variant="caption" color={isSelected ? colors.onPrimary : colors.secondaryText}>
           {metric.label}

@@ -36,6 +36,7 @@ function SharingForm({ requestId, issue }: SharingProps) {
       <TextField
         {...form.getFieldProps('title')}
         label="Title for residents"
+        placeholder="For example, “The pool is closed”"
         hint="They see this title, the area and the status. Never the reporter, description or photos."
         lengthLimit={REQUEST_LIMITS.maxTitleLength}
         returnKeyType="done"

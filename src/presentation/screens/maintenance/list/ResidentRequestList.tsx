@@ -30,12 +30,15 @@ export function ResidentRequestList() {
   const [category, setCategory] = useState<Category>('open');
   const status = category === 'all' ? null : category;
   const list = useLiveList(maintenance.watchRequests({ ...OPEN_REQUESTS, status }));
-  const hasKnownIssues = useLiveList(maintenance.watchOpenIssues()).rows.length > 0;
+  const knownIssues = useLiveList(maintenance.watchOpenIssues()).rows;
+  const showsKnownIssues = category === 'open' && knownIssues.length > 0;
+  // Known issues push the empty state's button off a small screen, so the floating one stays.
+  const hasFloatingButton = !list.isEmpty || showsKnownIssues;
   const getAreaName = useAreaName();
   const createAction = { label: 'New request', onPress: () => navigate('RequestForm') };
 
   return (
-    <TabScreen floatingAction={list.isEmpty ? undefined : createAction}>
+    <TabScreen floatingAction={hasFloatingButton ? createAction : undefined}>
       <ChipBar>
         <ChipOptions options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       </ChipBar>
@@ -44,17 +47,15 @@ export function ResidentRequestList() {
         list={list}
         topPadding={0}
         header={
-          category === 'open' &&
-          hasKnownIssues && (
+          showsKnownIssues && (
             <KnownIssueSection nextTitle={list.rows.length > 0 ? 'Your requests' : null} />
           )
         }
         empty={{
           icon: 'handyman',
           title: EMPTY_TITLES[category],
-          message:
-            'Something broken in a shared space? Tell the office, and follow the repair here.',
-          action: { ...createAction, icon: 'add' },
+          message: 'Something broken? Tell the office, and follow the repair here.',
+          action: hasFloatingButton ? undefined : { ...createAction, icon: 'add' },
         }}
         renderRow={request => (
           <ResidentRequestCard request={request} areaName={getAreaName(request.areaId)} />
