@@ -5,9 +5,11 @@ import {
   type Firestore,
   type Query,
 } from 'firebase-admin/firestore';
+import { splitIntoChunks } from '../../../src/domain/arrays';
 import { getErrorCode } from '../../../src/domain/errors';
 
 const MAX_DELETE_ATTEMPT_COUNT = 5;
+export const BATCH_SIZE = 500;
 
 export interface NewDocument {
   reference: DocumentReference;
@@ -20,17 +22,34 @@ function ignoreAlreadyExists(error: unknown): void {
   }
 }
 
-/** Leaves existing documents unchanged, so that a redelivered event completes a partial run. */
-export async function createMissingDocuments(
-  firestore: Firestore,
-  documents: NewDocument[],
-): Promise<void> {
+async function createEachDocument(firestore: Firestore, documents: NewDocument[]): Promise<void> {
   // The default ramp-up of 500 writes a second would delay an urgent alert.
   const writer = firestore.bulkWriter({ throttling: false });
   const writes = documents.map(({ reference, data }) =>
     writer.create(reference, data).catch(ignoreAlreadyExists),
   );
   await Promise.all([...writes, writer.close()]);
+}
+
+/** A batch takes one request where `BulkWriter` takes 25, but one existing document fails all of it. */
+async function createChunk(firestore: Firestore, documents: NewDocument[]): Promise<void> {
+  const batch = firestore.batch();
+  documents.forEach(({ reference, data }) => batch.create(reference, data));
+  try {
+    await batch.commit();
+  } catch (error) {
+    ignoreAlreadyExists(error);
+    await createEachDocument(firestore, documents);
+  }
+}
+
+/** Leaves existing documents unchanged, so that a redelivered event completes a partial run. */
+export async function createMissingDocuments(
+  firestore: Firestore,
+  documents: NewDocument[],
+): Promise<void> {
+  const chunks = splitIntoChunks(documents, BATCH_SIZE);
+  await Promise.all(chunks.map(chunk => createChunk(firestore, chunk)));
 }
 
 export async function deleteMatchingDocuments(query: Query): Promise<void> {
