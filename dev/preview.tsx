@@ -15,11 +15,18 @@ import { TEST_PASSWORD } from './testLogins';
 const PHONE_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
 
 // ?email= signs in, ?complex= selects the complex, ?deny=camera,library,notifications refuses
-// permissions, and ?bare hides the test-login picker.
+// permissions, and ?bare hides the test-login picker. The benchmark selects its emulated project
+// with ?project=, and routes every request through its own ?port=.
 const parameters = new URLSearchParams(location.search);
 const device = createBrowserDevice(parameters.get('deny')?.split(',') ?? []);
+const port = Number(parameters.get('port'));
 // Each tab is a separate phone, so that two users can be side by side.
-const client = createEmulatorClient({ host: '127.0.0.1', persistence: browserSessionPersistence });
+const client = createEmulatorClient({
+  host: '127.0.0.1',
+  persistence: browserSessionPersistence,
+  projectId: parameters.get('project') ?? undefined,
+  ports: port ? { auth: port, firestore: port, functions: port } : undefined,
+});
 const dependencies = createDependencies(
   parameters.get('complex') ?? DEMO_COMPLEX_ID,
   client,

@@ -7,14 +7,14 @@ export function getMetroUrl(): string {
   return `http://localhost:${getPorts().metro}`;
 }
 
-/** Serves the phone bundles and the browser preview, and builds the preview once. */
-export async function startMetro(): Promise<void> {
+/** Serves the phone bundles and the browser preview, and returns the preview's bundle. */
+export async function startMetro({ isProduction = false } = {}): Promise<string> {
   const port = getPorts().metro;
   await requireFreePort(port, 'Metro');
   await startService({
     name: `metro-${getPortOffset()}`,
     program: 'node_modules/.bin/expo',
-    args: ['start', '--port', String(port)],
+    args: ['start', '--port', String(port), ...(isProduction ? ['--no-dev', '--minify'] : [])],
     environment: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
@@ -24,9 +24,11 @@ export async function startMetro(): Promise<void> {
     },
     readyText: 'Waiting on',
   });
-  const response = await fetch(`${getMetroUrl()}/dev/preview.bundle?platform=web&dev=true`);
+  const mode = isProduction ? 'dev=false&minify=true' : 'dev=true';
+  const response = await fetch(`${getMetroUrl()}/dev/preview.bundle?platform=web&${mode}`);
   const body = await response.text();
   if (!response.ok) {
     throw new UsageError(`The preview did not build: ${body.slice(0, 1000)}`);
   }
+  return body;
 }
