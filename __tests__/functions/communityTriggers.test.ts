@@ -12,6 +12,7 @@ import { findDocuments, readDocument } from '../support/documents';
 import { createHandlerContext, firestore } from '../support/server';
 
 const HANDLERS = { posts: handlePostWritten, replies: handleReplyWritten };
+const HIDDEN_EXCERPT = 'Hidden while the office reviews it.';
 
 let context;
 let author;
@@ -147,6 +148,34 @@ describe('an edit of a post', () => {
   });
 });
 
+describe("a mention's excerpt", () => {
+  let post;
+
+  beforeEach(async () => {
+    post = await createPost(buildResolvedText('Hi @Sam Ortiz, the code is 1234', sam));
+  });
+
+  it('follows an edit', async () => {
+    await updateContent('posts', post, { text: 'Hi @Sam Ortiz', editedAt: new Date() });
+
+    expect(await findNotifications(sam)).toMatchObject([{ text: 'Hi @you' }]);
+  });
+
+  it('is replaced while the post is under review', async () => {
+    await updateContent('posts', post, { hidden: true });
+
+    expect(await findNotifications(sam)).toMatchObject([{ text: HIDDEN_EXCERPT }]);
+  });
+
+  it('is restored with the post', async () => {
+    await updateContent('posts', post, { hidden: true });
+
+    await updateContent('posts', { ...post, hidden: true }, { hidden: false });
+
+    expect(await findNotifications(sam)).toMatchObject([{ text: 'Hi @you, the code is 1234' }]);
+  });
+});
+
 describe('deleting a post', () => {
   let post;
 
@@ -210,6 +239,21 @@ describe('a reply', () => {
     await updateContent('replies', reply, { text: 'Ask @Sam Ortiz', editedAt: new Date() });
 
     expect(await findNotifications(sam)).toMatchObject([{ text: 'Ask @you' }]);
+  });
+
+  it('repeats no push when it is edited after its pushes have expired', async () => {
+    const reply = await createReply(li, post, { text: 'Ask @Sam Ortiz' });
+    context = createHandlerContext();
+
+    await updateContent('replies', reply, { text: 'Ask @Sam Ortiz now', editedAt: new Date() });
+
+    expect(context.pushSender.deliveries).toEqual([]);
+  });
+
+  it('is not quoted while it is under review', async () => {
+    await updateContent('replies', await createReply(li, post), { hidden: true });
+
+    expect(await findNotifications(author)).toMatchObject([{ text: HIDDEN_EXCERPT }]);
   });
 
   it('is not counted while it is hidden', async () => {

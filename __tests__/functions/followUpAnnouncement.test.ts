@@ -1,3 +1,4 @@
+import { fanOutAnnouncement } from '../../functions/src/announcements/fanOutAnnouncement';
 import { followUpAnnouncement } from '../../functions/src/announcements/followUpAnnouncement';
 import { syncMemberReads } from '../../functions/src/announcements/syncMemberReads';
 import { seedRead } from '../support/announcements';
@@ -103,10 +104,40 @@ describe('a resolution', () => {
   });
 });
 
-it('notifies nobody of a correction', async () => {
-  await changeAlert({ title: 'Corrected', editedAt: new Date() });
+describe('a correction', () => {
+  const correctAlert = () => changeAlert({ title: 'Gas off', body: 'At 4', editedAt: new Date() });
+  const findNonReaderNotifications = () =>
+    findDocuments('notifications', { userId: nonReader.userId });
 
-  expect(await findNotifications()).toEqual([]);
+  it('notifies nobody', async () => {
+    await correctAlert();
+
+    expect(await findNotifications()).toEqual([]);
+  });
+
+  it('rewrites the notification that was already sent', async () => {
+    await fanOutAnnouncement(context, alert);
+
+    await correctAlert();
+
+    expect(await findNonReaderNotifications()).toMatchObject([{ title: 'Gas off', text: 'At 4' }]);
+  });
+
+  it('rewrites a reminder, which stays marked as one', async () => {
+    await changeAlert({ remindedAt: new Date() });
+
+    await correctAlert();
+
+    expect(await findNonReaderNotifications()).toMatchObject([{ title: 'Reminder: Gas off' }]);
+  });
+
+  it('applies to a fan-out that it has overtaken', async () => {
+    await correctAlert();
+
+    await fanOutAnnouncement(context, alert);
+
+    expect(await findNonReaderNotifications()).toMatchObject([{ title: 'Gas off' }]);
+  });
 });
 
 describe('a deletion', () => {

@@ -1,5 +1,6 @@
 import { array, number, object, type InferType } from 'yup';
-import { CATEGORIES } from './category';
+import { CATEGORIES, type Category } from './category';
+import { AppError } from './errors';
 import { normalizeMentionText, type MentionText } from './mention';
 import { defineDocument, defineImageList, defineRequiredText, field, idSchema } from './schema';
 import { DAY_MS } from './time';
@@ -66,6 +67,25 @@ export const replyInputSchema = defineTextInput('Write a reply.', POST_LIMITS.ma
 /** `now` is the server's time. Hidden content stays as it was reported. */
 export function isEditable(content: Pick<Post, 'createdAt' | 'hidden'>, now: number): boolean {
   return !content.hidden && now < content.createdAt + POST_LIMITS.editWindowMs;
+}
+
+/** The rules enforce this too, but their denial does not give a reason. */
+export function requireEditable(content: Post | Reply, now: number): void {
+  if (!isEditable(content, now)) {
+    const { id, hidden, createdAt } = content;
+    throw new AppError(
+      'failed-precondition',
+      `Content is not editable: id=${id}, hidden=${hidden}, createdAt=${createdAt}, now=${now}`,
+      hidden
+        ? "This can't be edited while it's hidden from neighbors."
+        : 'The 24 hours for editing have passed.',
+    );
+  }
+}
+
+/** Pushes for the new posts of one category replace each other. */
+export function getPostCollapseKey(category: Category): string {
+  return `category-${category}`;
 }
 
 export function getResolvedText({ text, mentions, mentionUserIds }: Post | Reply): MentionText {

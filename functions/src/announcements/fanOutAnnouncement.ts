@@ -1,22 +1,27 @@
 import type { Announcement } from '../../../src/domain/announcement';
 import type { ServerContext } from '../core/context';
+import { readRow } from '../core/documents';
 import { deleteNotifications } from '../notifications/deleteNotifications';
 import { notifyAudience, type NotificationEvent } from '../notifications/notifyAudience';
 import type { Audience } from '../notifications/recipients';
+import { correctNotifications, getWording } from './notificationWording';
 
 type AnnouncementEvent = Pick<NotificationEvent, 'id' | 'type' | 'actorId' | 'title' | 'text'>;
 
 export async function notifyOfAnnouncement(
   context: ServerContext,
-  { id, complexId }: Announcement,
+  { id, complexId, editedAt }: Announcement,
   audience: Audience,
   event: AnnouncementEvent,
 ): Promise<void> {
   const target = { targetType: 'announcement', targetId: id } as const;
   await notifyAudience(context, audience, { ...event, ...target, complexId });
-  // A deletion during the fan-out has removed only the notifications that existed then.
-  if (!(await context.firestore.doc(`announcements/${id}`).get()).exists) {
+  // A deletion or a correction during the fan-out has covered only the notifications that existed then.
+  const current = await readRow<Announcement>(context.firestore.doc(`announcements/${id}`));
+  if (!current) {
     await deleteNotifications(context, 'announcement', id);
+  } else if (current.editedAt !== editedAt) {
+    await correctNotifications(context, current);
   }
 }
 
@@ -32,8 +37,7 @@ export function fanOutAnnouncement(
       id: `announcement-${announcement.id}`,
       type: announcement.urgency === 'urgent' ? 'urgent' : 'announcement',
       actorId: announcement.authorId,
-      title: announcement.title,
-      text: announcement.body,
+      ...getWording('announcement', announcement),
     },
   );
 }

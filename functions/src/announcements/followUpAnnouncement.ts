@@ -6,6 +6,7 @@ import { readRow } from '../core/documents';
 import { deleteNotifications } from '../notifications/deleteNotifications';
 import { findAudienceIds } from '../notifications/recipients';
 import { notifyOfAnnouncement } from './fanOutAnnouncement';
+import { correctNotifications, getWording } from './notificationWording';
 
 function queryReads({ firestore }: ServerContext, announcementId: string): Query {
   return firestore.collection('announcementReads').where('announcementId', '==', announcementId);
@@ -33,8 +34,7 @@ async function remindUnreadMembers(
       id: `reminder-${id}-${remindedAt}`,
       type: 'urgent',
       actorId: alert.authorId,
-      title: `Reminder: ${alert.title}`,
-      text: alert.body,
+      ...getWording('reminder', alert),
     },
   );
 }
@@ -48,10 +48,19 @@ function announceResolution(context: ServerContext, alert: Announcement): Promis
       id: `resolution-${alert.id}`,
       type: 'alertResolved',
       actorId: alert.resolverId,
-      title: `Resolved: ${alert.title}`,
-      text: alert.resolutionNote ?? 'The office has marked this alert as resolved.',
+      ...getWording('resolution', alert),
     },
   );
+}
+
+async function applyCorrection(context: ServerContext, announcementId: string): Promise<void> {
+  // Reads the announcement instead of the event, since two corrections can arrive in any order.
+  const current = await readRow<Announcement>(
+    context.firestore.doc(`announcements/${announcementId}`),
+  );
+  if (current) {
+    await correctNotifications(context, current);
+  }
 }
 
 /** Does the per-member work of a follow-up in a trigger, which is retried until it completes. */
@@ -66,5 +75,7 @@ export async function followUpAnnouncement(
     await announceResolution(context, after);
   } else if (after.remindedAt && after.remindedAt !== before?.remindedAt) {
     await remindUnreadMembers(context, after);
+  } else if (after.editedAt && after.editedAt !== before?.editedAt) {
+    await applyCorrection(context, id);
   }
 }

@@ -1,12 +1,13 @@
 import { CATEGORY_LABELS } from '../../../src/domain/category';
-import type { Post } from '../../../src/domain/post';
+import { getPostCollapseKey, type Post } from '../../../src/domain/post';
 import { deleteMatchingDocuments } from '../core/bulkWrites';
 import type { DocumentChange, ServerContext } from '../core/context';
 import { readRow } from '../core/documents';
 import { deleteNotifications } from '../notifications/deleteNotifications';
 import { notifyAudience } from '../notifications/notifyAudience';
-import { buildContentEvent, notifyMentions } from './notifyMentions';
+import { buildContentEvent, getAddedMentionIds, notifyMentions } from './notifyMentions';
 import { resolveStoredMentions } from './resolveMentions';
+import { buildPostEditEventId, buildPostEventId, syncExcerpts } from './sentNotifications';
 
 function readPost({ firestore }: ServerContext, postId: string): Promise<Post | null> {
   return readRow<Post>(firestore.doc(`posts/${postId}`));
@@ -17,8 +18,7 @@ async function notifyOfNewPost(context: ServerContext, post: Post): Promise<void
   if (!currentPost || currentPost.hidden) {
     return;
   }
-  // Both steps use one event id, so a mentioned resident gets no second push for the category.
-  const eventId = `post-${post.id}`;
+  const eventId = buildPostEventId(post.id);
   await notifyMentions(context, post, eventId, post.mentionUserIds);
   await notifyAudience(
     context,
@@ -28,7 +28,7 @@ async function notifyOfNewPost(context: ServerContext, post: Post): Promise<void
       type: 'post',
       category: post.category,
       title: `posted in ${CATEGORY_LABELS[post.category]}`,
-      collapseKey: `category-${post.category}`,
+      collapseKey: getPostCollapseKey(post.category),
     },
   );
 }
@@ -38,9 +38,8 @@ async function notifyOfEdit(context: ServerContext, previousPost: Post): Promise
   if (!post || post.hidden) {
     return;
   }
-  const addedIds = post.mentionUserIds.filter(id => !previousPost.mentionUserIds.includes(id));
-  // An event id of its own, because these residents may already have had the category's push.
-  await notifyMentions(context, post, `postEdit-${post.id}`, addedIds);
+  const addedIds = getAddedMentionIds(post, previousPost);
+  await notifyMentions(context, post, buildPostEditEventId(post.id), addedIds);
 }
 
 /** The post's images are deleted by `syncPostMedia`. */
@@ -59,11 +58,13 @@ export async function handlePostWritten(
   } else if (after && before && after.editedAt !== before.editedAt) {
     await notifyOfEdit(context, before);
   }
-  // Reads the post instead of the event: it can also be deleted while residents are being notified.
+  // Reads the post instead of the event: it can also change while residents are being notified.
   const currentPost = await readPost(context, id);
   if (!currentPost) {
     await deleteDependents(context, id);
   } else if (currentPost.isRemoved) {
     await deleteNotifications(context, 'post', id);
+  } else {
+    await syncExcerpts(context, currentPost);
   }
 }

@@ -2,13 +2,9 @@ import type { Post, Reply } from '../../../src/domain/post';
 import type { DocumentChange, ServerContext } from '../core/context';
 import { readRow } from '../core/documents';
 import { notifyAudience } from '../notifications/notifyAudience';
-import { buildContentEvent, notifyMentions } from './notifyMentions';
+import { buildContentEvent, getAddedMentionIds, notifyMentions } from './notifyMentions';
 import { resolveStoredMentions } from './resolveMentions';
-
-/** Covers the reply and its edits, so that nobody is notified twice about one reply. */
-function getEventId(replyId: string): string {
-  return `reply-${replyId}`;
-}
+import { buildReplyEventId, findSentNotifications, syncExcerpts } from './sentNotifications';
 
 async function recountReplies({ firestore }: ServerContext, postId: string): Promise<void> {
   const reference = firestore.doc(`posts/${postId}`);
@@ -28,30 +24,33 @@ async function recountReplies({ firestore }: ServerContext, postId: string): Pro
   });
 }
 
-async function notifyOfReply(context: ServerContext, replyId: string): Promise<void> {
+/** `previousReply` is null unless the reply was edited. */
+async function notifyOfReply(
+  context: ServerContext,
+  replyId: string,
+  previousReply: Reply | null,
+): Promise<void> {
   const reply = await resolveStoredMentions<Reply>(context, `replies/${replyId}`);
   const post = reply && (await readRow<Post>(context.firestore.doc(`posts/${reply.postId}`)));
   if (!reply || !post || reply.hidden || post.hidden) {
     return;
   }
-  const eventId = getEventId(replyId);
-  await notifyMentions(context, reply, eventId, reply.mentionUserIds);
-  await notifyAudience(
-    context,
-    { userIds: [post.authorId] },
-    { ...buildContentEvent(reply, eventId), type: 'reply', title: 'replied to your post' },
-  );
+  const eventId = buildReplyEventId(replyId);
+  await notifyMentions(context, reply, eventId, getAddedMentionIds(reply, previousReply));
+  if (!previousReply) {
+    await notifyAudience(
+      context,
+      { userIds: [post.authorId] },
+      { ...buildContentEvent(reply, eventId), type: 'reply', title: 'replied to your post' },
+    );
+  }
 }
 
-async function deleteReplyNotifications({ firestore }: ServerContext, reply: Reply): Promise<void> {
-  const threadNotifications = await firestore
-    .collection('notifications')
-    .where('targetId', '==', reply.postId)
-    .where('actorId', '==', reply.authorId)
-    .get();
-  // A notification's id ends with the id of its event.
-  const ofReply = threadNotifications.docs.filter(({ id }) => id.endsWith(getEventId(reply.id)));
-  await Promise.all(ofReply.map(notification => notification.ref.delete()));
+async function deleteReplyNotifications(context: ServerContext, reply: Reply): Promise<void> {
+  const notifications = await findSentNotifications(context, reply);
+  await Promise.all(
+    notifications.map(({ id }) => context.firestore.doc(`notifications/${id}`).delete()),
+  );
 }
 
 export async function handleReplyWritten(
@@ -67,11 +66,13 @@ export async function handleReplyWritten(
   }
   const isCreatedOrEdited = after && (!before || after.editedAt !== before.editedAt);
   if (isCreatedOrEdited) {
-    await notifyOfReply(context, id);
+    await notifyOfReply(context, id, before);
   }
-  // Reads the reply instead of the event: it can also be deleted while residents are being notified.
+  // Reads the reply instead of the event: it can also change while residents are being notified.
   const currentReply = await readRow<Reply>(context.firestore.doc(`replies/${id}`));
   if (!currentReply || currentReply.isRemoved) {
     await deleteReplyNotifications(context, reply);
+  } else {
+    await syncExcerpts(context, currentReply);
   }
 }
