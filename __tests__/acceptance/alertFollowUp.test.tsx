@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { seedRead } from '../support/announcements';
 import { seedAnnouncement, seedComplex, seedManager, seedResident } from '../support/builders';
 import { findDocuments, readDocument } from '../support/documents';
@@ -18,7 +19,7 @@ beforeEach(async () => {
   [manager, reader, nonReader] = await Promise.all([
     seedManager(complex),
     seedResident(complex, { unit: '101' }),
-    seedResident(complex, { unit: '202' }),
+    seedResident(complex, { unit: '202', displayName: 'Li Wei', phone: '+12025550143' }),
     seedResident(complex, { unit: '303', towerId: complex.towerB }),
   ]);
   alert = await seedAnnouncement(manager, { title: 'Water off', urgency: 'urgent' });
@@ -71,6 +72,16 @@ describe('read counts', () => {
     expect(await app.findByText('Unit 202')).toBeOnTheScreen();
     expect(app.getAllByText(/^Unit /)).toHaveLength(1);
   });
+});
+
+it('calls a resident who has not read the alert', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const app = await openAlert(manager);
+
+  await app.press(/^Tower A:/);
+  await app.press('Call Li Wei');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+12025550143');
 });
 
 it('offers a resident no follow-up', async () => {

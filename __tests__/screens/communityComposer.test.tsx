@@ -1,6 +1,7 @@
 import * as functionCalls from '../../src/data/callFunction';
 import { DAILY_LIMITS } from '../../src/domain/dailyLimits';
 import { AppError } from '../../src/domain/errors';
+import { POST_LIMITS } from '../../src/domain/post';
 import { OFFLINE_MESSAGE } from '../../src/presentation/errorMessages';
 import { seedComplex, seedResident } from '../support/builders';
 import { seedPost, seedPublicationCount, seedReply } from '../support/community';
@@ -109,6 +110,20 @@ it('marks an edited post', async () => {
   await app.press('Save changes');
 
   expect(await app.findByText(/· Edited$/)).toBeOnTheScreen();
+});
+
+it('says so when the edit window has ended during an edit', async () => {
+  await seedPost(author);
+  const app = await launchFeed(author);
+  await app.press("Options for Ana Silva's post");
+  await app.press(/^Edit post/);
+  await app.fill('Your post', 'Corrected');
+  const { clock } = app.client;
+  jest.spyOn(clock, 'getNow').mockReturnValue(clock.getNow() + POST_LIMITS.editWindowMs);
+
+  await app.press('Save changes');
+
+  expect(await app.findByText('The 24 hours for editing have passed.')).toBeOnTheScreen();
 });
 
 it("deletes a post's photo with the post", async () => {

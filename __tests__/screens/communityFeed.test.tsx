@@ -1,6 +1,11 @@
+import { fireEvent } from '@testing-library/react-native/pure';
+import { RefreshControl } from 'react-native';
+import { FakePushGateway } from '../../dev/FakePushGateway';
+import { getPostCollapseKey } from '../../src/domain/post';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { seedBlock, seedComplex, seedManager, seedResident } from '../support/builders';
 import { buildResolvedText, seedPost } from '../support/community';
+import { startFaultProxy } from '../support/faultProxy';
 import { launchFeed } from '../support/launchFeed';
 import { firestore } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
@@ -37,10 +42,72 @@ describe('a post that arrives while the feed is open', () => {
     expect(await app.findByText('Later post')).toBeOnTheScreen();
   });
 
+  it('appears after a pull to refresh', async () => {
+    fireEvent(app.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+    expect(await app.findByText('Later post')).toBeOnTheScreen();
+  });
+
   it("appears with the member's own new post", async () => {
     await seedPost(resident);
 
     expect(await app.findByText('Later post')).toBeOnTheScreen();
+  });
+});
+
+it('defers a post that was missed while offline', async () => {
+  await seedPost(neighbor);
+  const proxy = await startFaultProxy();
+  const app = await launchFeed(resident, { ports: proxy.ports });
+  await app.findByText('Test post');
+  proxy.cutConnection();
+  app.device.network.setConnected(false);
+  await seedPost(neighbor);
+
+  proxy.restoreConnection();
+  app.device.network.setConnected(true);
+
+  expect(await app.findByRole('button', { name: '1 new post' })).toBeOnTheScreen();
+});
+
+describe('the banner for a new post', () => {
+  let app;
+  let pushGateway;
+
+  beforeEach(async () => {
+    pushGateway = new FakePushGateway();
+    app = await launchFeed(resident, { pushGateway });
+    await app.press('Events', 'radio');
+    await app.findByText('Nothing in Events yet');
+  });
+
+  function emitPostPush(category) {
+    const target = { targetType: 'post', targetId: category };
+    const content = { title: category, text: '', isUrgent: false };
+    pushGateway.emitPush({
+      ...target,
+      ...content,
+      id: category,
+      collapseKey: getPostCollapseKey(category),
+    });
+  }
+
+  it('is muted only for the category on screen', async () => {
+    emitPostPush('safety');
+    // An unmuted push would replace the one before it.
+    emitPostPush('events');
+
+    expect(await app.findByRole('button', { name: 'New notification: safety' })).toBeOnTheScreen();
+  });
+
+  it('is shown on another tab', async () => {
+    await app.press('Announcements', 'tab');
+    await app.findByRole('tab', { name: 'Announcements', selected: true });
+
+    await waitUntil(() => {
+      emitPostPush('events');
+      return app.queryByRole('button', { name: 'New notification: events' });
+    });
   });
 });
 
@@ -116,15 +183,28 @@ describe('the resident card', () => {
   });
 });
 
-it('ends the edit window by server time on a phone that is three days slow', async () => {
-  await seedPost(resident, { createdAt: new Date(Date.now() - 25 * HOUR_MS) });
+describe('a phone that is three days slow, with a post from 25 hours ago', () => {
   const getRealNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 3 * DAY_MS);
-  const app = await launchFeed(resident);
-  await waitUntil(() => app.client.clock.getNow() > getRealNow() - HOUR_MS);
+  let app;
 
-  await app.press("Options for Ana Silva's post");
-  await app.findByRole('button', { name: 'Delete post' });
+  beforeEach(async () => {
+    await seedPost(resident, { createdAt: new Date(Date.now() - 25 * HOUR_MS) });
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 3 * DAY_MS);
+    app = await launchFeed(resident);
+  });
 
-  expect(app.queryByText('Edit post')).toBeNull();
+  it("shows the post's age by server time", async () => {
+    const byline = { name: /^Ana Silva · Tower A · (Yesterday|\w{3} \d)/ };
+
+    expect(await app.findByRole('button', byline)).toBeOnTheScreen();
+  });
+
+  it('ends the edit window by server time', async () => {
+    await waitUntil(() => app.client.clock.getNow() > getRealNow() - HOUR_MS);
+
+    await app.press("Options for Ana Silva's post");
+    await app.findByRole('button', { name: 'Delete post' });
+
+    expect(app.queryByText('Edit post')).toBeNull();
+  });
 });

@@ -3,6 +3,7 @@ import { seedPost } from '../support/community';
 import { seedConversation, seedMessage } from '../support/conversations';
 import { findDocuments, readDocument } from '../support/documents';
 import { launchApp } from '../support/launchApp';
+import { launchFeed } from '../support/launchFeed';
 import { seedConversationReport, seedReport } from '../support/moderation';
 
 let complex;
@@ -25,8 +26,7 @@ async function openQueue() {
 }
 
 async function openPostMenu(member) {
-  const app = await launchApp(member);
-  await app.press('Community', 'tab');
+  const app = await launchFeed(member);
   await app.press("Options for Sam Ortiz's post");
   return app;
 }
@@ -90,8 +90,7 @@ describe("the menu of a neighbor's post", () => {
   });
 
   it('lets a manager hide it, which its author sees', async () => {
-    const authorApp = await launchApp(author);
-    await authorApp.press('Community', 'tab');
+    const authorApp = await launchFeed(author);
     const app = await openPostMenu(await seedManager(complex));
 
     await app.press('Hide');
@@ -99,6 +98,19 @@ describe("the menu of a neighbor's post", () => {
 
     expect(await authorApp.findByText(/^Removed by management/)).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['staff', 'Test Manager', () => seedManager(complex)],
+  ['a former resident', 'Former resident', () => seedResident(complex, { status: 'removed' })],
+])('does not offer to block %s', async (_description, name, seedAuthor) => {
+  await seedPost(await seedAuthor());
+  const app = await launchFeed(resident);
+
+  await app.press(`Options for ${name}'s post`);
+  await app.findByRole('button', { name: 'Report' });
+
+  expect(app.queryByRole('button', { name: 'Block' })).toBeNull();
 });
 
 it('lets a manager restore a removed post', async () => {

@@ -9,13 +9,12 @@ import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
 
-export function ReminderButton({
-  alert,
-  unreadCount,
-}: {
+interface ReminderButtonProps {
   alert: Announcement;
   unreadCount: number;
-}) {
+}
+
+export function ReminderButton({ alert, unreadCount }: ReminderButtonProps) {
   const { announcements } = useMemberServices();
   const { confirmAction } = useSheet();
   const showToast = useToast();

@@ -8,6 +8,7 @@ import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
 import { CATEGORY_OPTIONS } from './categoryOptions';
 import { PostFeed } from './PostFeed';
+import { useMutedPostBanners } from './useMutedPostBanners';
 import { useUnblockedList } from './useUnblockedList';
 
 const FILTER_OPTIONS: Option<Category | null>[] = [
@@ -39,6 +40,7 @@ export function CommunityScreen() {
   const [category, setCategory] = useState<Category | null>(null);
   const list = useUnblockedList(useMemberServices().community.watchPosts(category));
   const openComposer = () => navigate('NewPost', { category: category ?? 'general' });
+  useMutedPostBanners(category);
 
   return (
     <TabScreen

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { postInputSchema, type Post } from '../../../domain/post';
+import { postInputSchema, requireEditable, type Post } from '../../../domain/post';
 import { DocumentFallback } from '../../components/states/DocumentFallback';
 import { useForm } from '../../hooks/useForm';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/types';
-import { useMemberServices } from '../../providers/contexts';
+import { useMemberServices, useServices } from '../../providers/contexts';
 import { PostForm } from './PostForm';
 
 const TITLE = 'Edit post';
@@ -13,13 +13,17 @@ const TITLE = 'Edit post';
 function EditPostForm({ post }: { post: Post }) {
   const { text, mentions, category, imageUrls } = post;
   const { goBack } = useNavigation();
+  const { clock } = useServices();
   const { community } = useMemberServices();
   const showToast = useToast();
   const form = useForm({
     draftKey: `post:${post.id}`,
     initialValues: { text, mentions, category, photoUris: imageUrls },
     schema: postInputSchema,
-    onSubmit: input => community.editPost(post.id, input),
+    onSubmit: input => {
+      requireEditable(post, clock.getNow());
+      return community.editPost(post.id, input);
+    },
     onSuccess: () => {
       showToast('Post updated');
       goBack();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { POST_LIMITS, replyInputSchema, type Reply } from '../../../domain/post';
+import { POST_LIMITS, replyInputSchema, requireEditable, type Reply } from '../../../domain/post';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { DocumentFallback } from '../../components/states/DocumentFallback';
@@ -7,7 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/types';
-import { useMemberServices } from '../../providers/contexts';
+import { useMemberServices, useServices } from '../../providers/contexts';
 import { getMentionHint } from './mentions/getMentionHint';
 import { useMentionInput } from './mentions/useMentionInput';
 
@@ -15,13 +15,17 @@ const TITLE = 'Edit reply';
 
 function EditReplyForm({ reply }: { reply: Reply }) {
   const { goBack } = useNavigation();
+  const { clock } = useServices();
   const { community } = useMemberServices();
   const showToast = useToast();
   const form = useForm({
     draftKey: `reply:${reply.id}`,
     initialValues: { text: reply.text, mentions: reply.mentions },
     schema: replyInputSchema,
-    onSubmit: input => community.editReply(reply.id, input),
+    onSubmit: input => {
+      requireEditable(reply, clock.getNow());
+      return community.editReply(reply.id, input);
+    },
     onSuccess: () => {
       showToast('Reply updated');
       goBack();

@@ -27,7 +27,7 @@ interface ModerationActions {
 }
 
 export function useModerationActions(): ModerationActions {
-  const { member, services } = useMemberSession();
+  const { member, services, residents } = useMemberSession();
   const { openSheet, confirmAction } = useSheet();
   const showToast = useToast();
   const getBlockAction = useBlockAction();
@@ -60,15 +60,21 @@ export function useModerationActions(): ModerationActions {
       });
     }
 
+    /** Is empty for staff and for a former resident, who are not neighbors. */
+    function listBlockActions(authorId: string): SheetAction[] {
+      const profile = residents.getState().profiles[authorId];
+      return profile === null || profile?.role === 'manager' ? [] : [getBlockAction(authorId)];
+    }
+
     function getContentActions({ authorId, isHidden, ...target }: ModerationTarget): SheetAction[] {
       if (authorId === member.userId) {
         return [];
       }
-      const block = getBlockAction(authorId);
+      const blockActions = listBlockActions(authorId);
       if (isHidden) {
         return [
           { label: 'Restore', icon: 'visibility', onPress: () => confirmRestore(target) },
-          block,
+          ...blockActions,
         ];
       }
       const report: SheetAction = {
@@ -82,7 +88,9 @@ export function useModerationActions(): ModerationActions {
         isDestructive: true,
         onPress: () => confirmHide(target),
       };
-      return member.role === 'manager' ? [report, hide, block] : [report, block];
+      return member.role === 'manager'
+        ? [report, hide, ...blockActions]
+        : [report, ...blockActions];
     }
 
     return {
@@ -91,5 +99,5 @@ export function useModerationActions(): ModerationActions {
       reportConversation: (targetId, messageIds) =>
         openReportForm({ targetType: 'conversation', targetId, messageIds }),
     };
-  }, [member, services, openSheet, confirmAction, showToast, getBlockAction]);
+  }, [member, services, residents, openSheet, confirmAction, showToast, getBlockAction]);
 }

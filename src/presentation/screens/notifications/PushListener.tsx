@@ -24,8 +24,10 @@ export function PushListener() {
   useEffect(() => {
     function showPush(received: Push): void {
       const isHomeVisible = (navigation.getState()?.index ?? 0) === 0;
+      const { viewedTargetId, mutedCollapseKeys } = activity.getState();
       const isAlreadyVisible =
-        received.targetId === activity.getState().viewedTargetId ||
+        received.targetId === viewedTargetId ||
+        mutedCollapseKeys.includes(received.collapseKey) ||
         (received.isUrgent && isHomeVisible);
       if (!isAlreadyVisible) {
         setPush(current => (canReplacePush(current, received) ? received : current));
