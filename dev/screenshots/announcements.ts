@@ -81,8 +81,23 @@ export const announcementScenes: Scene[] = [
       await capture('unread-units-partial');
       await phone.press('Back');
       await phone.press(/^Tower B/);
+      await phone.getControl('Call Daniel Okafor').waitFor();
+      await capture('unread-units-call');
+      await phone.press('Back');
+      await phone.press(/^Tower C/);
       await phone.waitForText('Everyone has read it');
       await capture('unread-units-empty');
+    },
+  },
+  {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      // The read counts are aggregation queries, which time out while they are unanswered.
+      await phone.page.route(/runAggregationQuery/, () => {});
+      await phone.press(/^Resolved · Elevators/);
+      await capture('reach-loading');
+      await phone.waitForText("The read counts didn't load");
+      await capture('reach-error');
     },
   },
 ];

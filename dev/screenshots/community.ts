@@ -26,6 +26,11 @@ async function openFeed(phone: PreviewPhone): Promise<void> {
   await phone.waitForText('Daniel Okafor');
 }
 
+/** Leaves each new query unanswered, so that its list loads and then fails. */
+async function holdQueries(phone: PreviewPhone): Promise<void> {
+  await phone.page.route('**/Listen/channel**', () => {});
+}
+
 export const communityScenes: Scene[] = [
   {
     email: TEST_LOGINS.resident.email,
@@ -110,6 +115,28 @@ export const communityScenes: Scene[] = [
       await phone.press('Block neighbor');
       await phone.waitForText('Nothing in Safety yet');
       await capture('empty');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await openFeed(phone);
+      await holdQueries(phone);
+      await phone.press('Questions', 'radio');
+      await capture('feed-loading');
+      await phone.getControl('Try again').waitFor();
+      await capture('feed-error');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await openFeed(phone);
+      await holdQueries(phone);
+      await phone.press(/^Open Daniel Okafor's post/);
+      await capture('thread-loading');
+      await phone.getControl('Try again').waitFor();
+      await capture('thread-error');
     },
   },
 ];

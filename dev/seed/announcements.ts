@@ -34,7 +34,7 @@ const ANNOUNCEMENTS: DemoAnnouncement[] = [
     urgency: 'urgent',
     resolutionNote: 'All elevators are running again. Thank you for your patience.',
     ageHours: 52,
-    readerIds: ['maria', 'marcus', 'daniel', 'noor', 'priya', 'li'],
+    readerIds: ['maria', 'marcus', 'noor', 'priya', 'li'],
   },
   {
     id: 'pool',
