@@ -8,8 +8,11 @@
       return isMember(conversation.complexId) && request.auth.uid in conversation.participantIds;
     }
 
-    function hasBlockBetween(userIds) {
-      return hasBlocked(userIds[0], userIds[1]) || hasBlocked(userIds[1], userIds[0]);
+    function canReachOtherParticipant(conversation) {
+      let otherId = conversation.participantIds.removeAll([request.auth.uid])[0];
+      let membership = get(/databases/$(database)/documents/memberships/$(otherId)).data;
+      return membership.status == 'approved' && membership.complexId == conversation.complexId
+        && !hasBlocked(otherId, request.auth.uid) && !hasBlocked(request.auth.uid, otherId);
     }
 
     match /conversations/{conversationId} {
@@ -33,7 +36,7 @@
               && isAvailableSubject(data, 'listings', 'sellerId', ['open', 'reserved']))
             || (data.subjectType == 'lostfound'
               && isAvailableSubject(data, 'lostFoundItems', 'posterId', ['open'])))
-          && !hasBlockBetween(data.participantIds);
+          && canReachOtherParticipant(data);
       }
 
       // Ids are predictable, so only the initiator may learn that one does not exist.
@@ -52,7 +55,7 @@
           && isUser(data.senderId) && isText(data.text, 1, 1000)
           && data.createdAt == request.time
           && data.complexId == conversation.complexId && isParticipant(conversation)
-          && !hasBlockBetween(conversation.participantIds);
+          && canReachOtherParticipant(conversation);
       }
 
       allow get: if isMissing();

@@ -91,6 +91,19 @@ describe('starting a conversation', () => {
   });
 });
 
+it('counts an unread conversation behind 25 newer ones in the header', async () => {
+  await seedConversation(buyer, seller, {
+    lastSenderId: buyer.userId,
+    lastMessageText: 'Hello',
+    lastMessageAt: new Date('2025-03-01T17:00Z'),
+  });
+  await Promise.all(Array.from({ length: 25 }, () => seedConversation(buyer, seller)));
+
+  const app = await launchApp(seller);
+
+  expect(await app.findByRole('button', { name: 'Conversations, 1 new' })).toBeOnTheScreen();
+});
+
 describe('a thread', () => {
   let conversation;
 
@@ -295,7 +308,7 @@ describe('safety', () => {
 
     await sendMessage(sellerApp, 'Hello?');
 
-    expect(await sellerApp.findByText('This couldn’t be delivered.')).toBeOnTheScreen();
+    expect(await sellerApp.findByText("This couldn't be delivered.")).toBeOnTheScreen();
     expect(await findMessages()).toHaveLength(1);
   });
 

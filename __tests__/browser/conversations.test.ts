@@ -4,41 +4,48 @@ import { seedComplex, seedResident } from '../support/builders';
 import { seedConversation, seedMessage } from '../support/conversations';
 import { waitUntil } from '../support/waitUntil';
 
-const HISTORY_MESSAGE_COUNT = 70;
+const LONG_THREAD_LENGTH = 70;
+const SHORT_THREAD_LENGTH = 6;
+/** The part of a phone's screen that an open keyboard leaves. */
+const KEYBOARD_VIEWPORT = { width: 390, height: 480 };
 
 let buyer;
 let seller;
-let conversation;
 
 beforeEach(async () => {
   const complex = await seedComplex();
   [buyer, seller] = await Promise.all([seedResident(complex), seedResident(complex)]);
-  conversation = await seedConversation(buyer, seller, { subjectTitle: 'Red bike' });
-  const startTime = Date.now() - HISTORY_MESSAGE_COUNT * MINUTE_MS;
+});
+
+/** Seeds "Message 0" and its successors, and resolves to the text of the newest. */
+async function seedThread(messageCount) {
+  const conversation = await seedConversation(buyer, seller, { subjectTitle: 'Red bike' });
+  const startTime = Date.now() - messageCount * MINUTE_MS;
   await Promise.all(
-    Array.from({ length: HISTORY_MESSAGE_COUNT }, (_, index) =>
+    Array.from({ length: messageCount }, (_, index) =>
       seedMessage(conversation, buyer, {
         text: `Message ${index}`,
         createdAt: new Date(startTime + index * MINUTE_MS),
       }),
     ),
   );
-});
+  return `Message ${messageCount - 1}`;
+}
 
-async function openThread(member) {
+async function openThread(member, newestText) {
   const phone = await openPhone(member);
   await phone.press(/^Conversations/);
   await phone.press(/Red bike/);
-  await waitUntil(() => isInViewport(phone, `Message ${HISTORY_MESSAGE_COUNT - 1}`));
+  await waitUntil(() => isInViewport(phone, newestText));
   return phone;
 }
 
-/** Whether a bubble with `text` is the topmost element at its own center. */
+/** Whether a bubble with `text` is the topmost element at its own bottom edge. */
 function isInViewport({ page }, text) {
   return page.getByLabel(new RegExp(`wrote: ${text},`)).evaluateAll(bubbles =>
     bubbles.some(bubble => {
       const { x, y, width, height } = bubble.getBoundingClientRect();
-      return bubble.contains(bubble.ownerDocument.elementFromPoint(x + width / 2, y + height / 2));
+      return bubble.contains(bubble.ownerDocument.elementFromPoint(x + width / 2, y + height - 1));
     }),
   );
 }
@@ -52,8 +59,9 @@ function scrollToFirstMessage(phone) {
 }
 
 it('scrolls a new message into view for both participants', async () => {
-  const buyerPhone = await openThread(buyer);
-  const sellerPhone = await openThread(seller);
+  const newestText = await seedThread(LONG_THREAD_LENGTH);
+  const buyerPhone = await openThread(buyer, newestText);
+  const sellerPhone = await openThread(seller, newestText);
 
   await sellerPhone.fill('Message', 'See you at six');
   await sellerPhone.press('Send');
@@ -63,8 +71,8 @@ it('scrolls a new message into view for both participants', async () => {
   expect([...buyerPhone.consoleErrors, ...sellerPhone.consoleErrors]).toEqual([]);
 });
 
-it('loads earlier pages at the top, and returns to the end on sending', async () => {
-  const phone = await openThread(seller);
+it('returns from the earliest page to the end on sending', async () => {
+  const phone = await openThread(seller, await seedThread(LONG_THREAD_LENGTH));
 
   await scrollToFirstMessage(phone);
   await phone.fill('Message', 'See you at six');
@@ -72,3 +80,15 @@ it('loads earlier pages at the top, and returns to the end on sending', async ()
 
   expect(await waitUntil(() => isInViewport(phone, 'See you at six'))).toBe(true);
 });
+
+it.each([SHORT_THREAD_LENGTH, LONG_THREAD_LENGTH])(
+  'keeps the newest of %i messages in view when the screen shrinks',
+  async messageCount => {
+    const newestText = await seedThread(messageCount);
+    const phone = await openThread(seller, newestText);
+
+    await phone.page.setViewportSize(KEYBOARD_VIEWPORT);
+
+    expect(await waitUntil(() => isInViewport(phone, newestText))).toBe(true);
+  },
+);

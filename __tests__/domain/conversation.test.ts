@@ -1,7 +1,7 @@
 import {
   getOtherParticipantId,
   hasUnreadMessage,
-  RECENT_CONVERSATION_READ_COUNT,
+  RECENT_CONVERSATION_COUNT,
 } from '../../src/domain/conversation';
 
 const CONVERSATION = {
@@ -47,7 +47,7 @@ describe('hasUnreadMessage', () => {
 
   it('is false for a conversation that predates a truncated list of reads', () => {
     const read = { conversationId: 'other', readUntil: 3000 };
-    const reads = Array(RECENT_CONVERSATION_READ_COUNT).fill(read);
+    const reads = Array(RECENT_CONVERSATION_COUNT).fill(read);
 
     expect(hasUnreadMessage(CONVERSATION, 'seller', reads)).toBe(false);
   });

@@ -9,7 +9,7 @@ import {
 
 const SEEDED = { seed: 4 };
 const anyPrice = fc.integer({ min: 0, max: MAX_PRICE_MINOR });
-const anyCurrency = fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'CAD', 'CHF', 'INR', 'XOF');
+const anyCurrency = fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'CAD', 'CHF', 'INR', 'XOF', 'XCG');
 
 describe('parsePrice', () => {
   it.each([
@@ -80,6 +80,17 @@ describe('getPriceError', () => {
     ['19.99', 'USD', null],
   ])('answers %j in %s with %j', (text, currency, expected) => {
     expect(getPriceError(text, currency)).toBe(expected);
+  });
+});
+
+describe('formatPriceInput', () => {
+  it.each([
+    [8500, 'USD', '85'],
+    [120050, 'EUR', '1200.50'],
+    // The symbol, "Cg.", has a period of its own.
+    [8500, 'XCG', '85'],
+  ])('fills the field for %i in %s with %s', (priceMinor, currency, expected) => {
+    expect(formatPriceInput(priceMinor, currency)).toBe(expected);
   });
 });
 

@@ -109,6 +109,12 @@ describe('between two residents', () => {
     await assertFails(createConversation(initiator, await seedListing(owner)));
   });
 
+  it('denies a conversation with an owner who was removed', async () => {
+    const removedOwner = await seedResident(complex, { status: 'removed' });
+
+    await assertFails(createConversation(initiator, await seedLostFoundItem(removedOwner)));
+  });
+
   it.each([
     ['another id', () => ({ id: 'second' })],
     ['a participant who is not the owner', () => ({ participantIds: [initiator.userId, 'other'] })],

@@ -15,6 +15,7 @@ import { createId } from '../../src/domain/ids';
 import { seedBlock, seedComplex, seedResident } from '../support/builders';
 import { seedConversation, seedMessage } from '../support/conversations';
 import { connectAs, describeAccess, MEMBER_KINDS } from '../support/rules';
+import { firestore } from '../support/server';
 
 function createMessage(sender, conversation, fields = {}) {
   return setDoc(doc(connectAs(sender), 'messages', createId()), {
@@ -90,6 +91,15 @@ describe('between two participants', () => {
 
   it('denies a message to a neighbor whom the sender has blocked', async () => {
     await seedBlock(sender, recipient);
+
+    await assertFails(createMessage(sender, conversation));
+  });
+
+  it.each([
+    ['was removed', membership => membership.update({ status: 'removed' })],
+    ['deleted their account', membership => membership.delete()],
+  ])('denies a message to a participant who %s', async (_description, endMembership) => {
+    await endMembership(firestore.doc(`memberships/${recipient.userId}`));
 
     await assertFails(createMessage(sender, conversation));
   });

@@ -45,12 +45,23 @@ export const conversationScenes: Scene[] = [
       await phone.press(/^Conversations/);
       await phone.press(/Noor Haddad.*skates/);
       await sendMessage(phone, 'I found the spare laces, if you want them.');
-      await phone.waitForText('This couldn’t be delivered.');
+      await phone.waitForText("This couldn't be delivered.");
       await capture('refused');
       await phone.press('Back');
       await capture('list-not-sent');
       await phone.press(/Priya Nair.*Keys/);
       await capture('found-item-thread');
+    },
+  },
+  {
+    // Removes the block, so that later scenes start from the demo data.
+    email: 'noor@example.com',
+    run: async phone => {
+      await phone.press('Profile');
+      await phone.press('Blocked neighbors');
+      await phone.press(/^Unblock María/);
+      await phone.press('Unblock neighbor');
+      await phone.waitForText('Neighbor unblocked');
     },
   },
   {

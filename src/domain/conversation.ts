@@ -3,8 +3,8 @@ import { defineDocument, field } from './schema';
 
 export const MAX_MESSAGE_LENGTH = 1000;
 
-/** The app loads this many of a member's most recent reads. */
-export const RECENT_CONVERSATION_READ_COUNT = 100;
+/** The unread count covers this many of a member's conversations, and as many reads. */
+export const RECENT_CONVERSATION_COUNT = 100;
 
 export const SUBJECT_TYPES = ['listing', 'lostfound'] as const;
 export type SubjectType = (typeof SUBJECT_TYPES)[number];
@@ -75,7 +75,7 @@ export function getOtherParticipantId(conversation: Conversation, userId: string
  */
 export function getReadUntil(conversationId: string, recentReads: ConversationRead[]): number {
   const read = recentReads.find(other => other.conversationId === conversationId);
-  return (read ?? recentReads[RECENT_CONVERSATION_READ_COUNT - 1])?.readUntil ?? 0;
+  return (read ?? recentReads[RECENT_CONVERSATION_COUNT - 1])?.readUntil ?? 0;
 }
 
 export function hasUnreadMessage(

@@ -26,6 +26,7 @@ function getFormatter(currency: string, digitCount: number): Intl.NumberFormat {
     new Intl.NumberFormat('en-US', {
       style: 'currency',
       currency,
+      // Hermes on Android has thrown on a maximum below the currency's default minimum.
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount,
     });
@@ -33,20 +34,28 @@ function getFormatter(currency: string, digitCount: number): Intl.NumberFormat {
   return formatter;
 }
 
-/** Formats as "$85", "$19.99" or "¥3,000". */
-export function formatPrice(priceMinor: number, currency: string): string {
-  const digitCount = getMinorDigitCount(currency);
-  const amount = priceMinor / 10 ** digitCount;
-  return getFormatter(currency, Number.isInteger(amount) ? 0 : digitCount).format(amount);
+/** Returns major units, and the fraction digits to show: none for a whole amount. */
+function getDisplayAmount(priceMinor: number, currency: string) {
+  const minorDigitCount = getMinorDigitCount(currency);
+  const amount = priceMinor / 10 ** minorDigitCount;
+  return { amount, digitCount: Number.isInteger(amount) ? 0 : minorDigitCount };
 }
 
+/** Formats as "$85", "$19.99" or "¥3,000". */
+export function formatPrice(priceMinor: number, currency: string): string {
+  const { amount, digitCount } = getDisplayAmount(priceMinor, currency);
+  return getFormatter(currency, digitCount).format(amount);
+}
+
+/** Hermes on iOS has no `NumberFormat.formatToParts`. */
 export function getCurrencySymbol(currency: string): string {
   return formatPrice(0, currency).replace('0', '').trim();
 }
 
 /** Formats as "85" or "19.99", for a text field. */
 export function formatPriceInput(priceMinor: number, currency: string): string {
-  return formatPrice(priceMinor, currency).replace(/[^\d.]/g, '');
+  const { amount, digitCount } = getDisplayAmount(priceMinor, currency);
+  return amount.toFixed(digitCount);
 }
 
 /** Also converts full-width digits and no-break spaces. */

@@ -14,7 +14,7 @@ import { withTimeout } from '../../data/timeout';
 import { createDocument } from '../../data/writes';
 import {
   buildConversationId,
-  RECENT_CONVERSATION_READ_COUNT,
+  RECENT_CONVERSATION_COUNT,
   type Conversation,
   type ConversationRead,
   type ConversationSubject,
@@ -40,6 +40,7 @@ export function createConversationsService({ client, complexId, member }: Member
           where('inboxUserIds', 'array-contains', userId),
           orderBy('lastMessageAt', 'desc'),
         ),
+        pageSize: RECENT_CONVERSATION_COUNT,
       });
     },
 
@@ -72,7 +73,7 @@ export function createConversationsService({ client, complexId, member }: Member
           where('userId', '==', userId),
           orderBy('readUntil', 'desc'),
         ),
-        pageSize: RECENT_CONVERSATION_READ_COUNT,
+        pageSize: RECENT_CONVERSATION_COUNT,
       });
     },
 

@@ -59,7 +59,7 @@ function ThreadFooter({ conversationId, otherUserId }: ParticipantProps) {
       <Notice
         tone="neutral"
         icon="person-off"
-        message="This neighbor is no longer here, so you can’t send new messages."
+        message="This neighbor is no longer here, so you can't send new messages."
       />
     );
   }
@@ -97,7 +97,7 @@ export function ConversationScreen() {
       <DocumentFallback
         title="Conversation"
         document={conversation}
-        unavailableMessage="This conversation can’t be opened."
+        unavailableMessage="This conversation can't be opened."
       />
     );
   }

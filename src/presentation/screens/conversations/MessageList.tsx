@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ScrollContent } from '../../components/frame/ScrollContent';
 import { Column } from '../../components/Stack';
@@ -12,6 +12,7 @@ import { useIsOffline } from '../../hooks/useConnection';
 import type { LiveListResult } from '../../hooks/useLiveList';
 import { useColors } from '../../hooks/useTheme';
 import { DaySeparator } from './DaySeparator';
+import { useScrollToNewest } from './useScrollToNewest';
 import type { ThreadMessage } from './useThreadMessages';
 
 /** Starts at the newest message, and follows new ones within this fraction of a screen from it. */
@@ -30,7 +31,6 @@ interface MessageListProps {
   empty: EmptyStateProps;
   /** Shown above the oldest message. */
   introduction?: string;
-  ref?: Ref<FlashListRef<ThreadMessage>>;
 }
 
 function MessageSkeletons() {
@@ -79,11 +79,12 @@ function ListStart({ list, introduction }: Pick<MessageListProps, 'list' | 'intr
 }
 
 /** Messages in reading order with day separators. Earlier pages load at the top. */
-export function MessageList({ list, renderMessage, empty, introduction, ref }: MessageListProps) {
+export function MessageList({ list, renderMessage, empty, introduction }: MessageListProps) {
   const { rows, hasMore, isLive, isLoadingMore, loadMore } = list;
   const messages = useMemo(() => [...rows].reverse(), [rows]);
   const oldestId = messages[0]?.id;
   const [reachedId, setReachedId] = useState<string | null>(null);
+  const scrollProps = useScrollToNewest(rows[0]);
 
   // The top can be reached while the messages are still cached ones.
   const needsMore = reachedId === oldestId && hasMore && isLive && !isLoadingMore;
@@ -103,7 +104,7 @@ export function MessageList({ list, renderMessage, empty, introduction, ref }: M
 
   return (
     <FlashList
-      ref={ref}
+      {...scrollProps}
       data={messages}
       keyExtractor={message => message.id}
       renderItem={({ item, index }) => (

@@ -1,11 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
 import type { SubjectType } from '../../../domain/conversation';
 import { useMember } from '../../hooks/useAccount';
 import { MessageList } from './MessageList';
 import { MessageRow } from './MessageRow';
 import { useIncomingMessages } from './useIncomingMessages';
-import { useThreadMessages, type ThreadMessage } from './useThreadMessages';
+import { useThreadMessages } from './useThreadMessages';
 
 const SAFETY_ADVICE: Record<SubjectType, string> = {
   listing: 'Only the two of you can read this. Meet in a common area, such as the lobby.',
@@ -20,20 +18,11 @@ interface ThreadProps {
 export function Thread({ conversationId, subjectType }: ThreadProps) {
   const { userId } = useMember();
   const list = useThreadMessages(conversationId);
-  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const newestMessage = list.rows[0];
-  const sendingId = newestMessage?.status === 'pending' ? newestMessage.id : null;
   useIncomingMessages(conversationId, list.rows);
-
-  useEffect(() => {
-    if (sendingId) {
-      listRef.current?.scrollToEnd();
-    }
-  }, [sendingId]);
 
   return (
     <MessageList
-      ref={listRef}
       list={list}
       introduction={SAFETY_ADVICE[subjectType]}
       empty={{ icon: 'waving-hand', title: 'Say hello', message: SAFETY_ADVICE[subjectType] }}

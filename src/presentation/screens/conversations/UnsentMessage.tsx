@@ -27,8 +27,8 @@ function DiscardButton({ conversationId }: { conversationId: string }) {
 
   function confirmDiscard(): void {
     confirmAction({
-      title: 'Delete what wasn’t sent?',
-      message: 'The messages that couldn’t be delivered will be removed from this phone.',
+      title: "Delete what wasn't sent?",
+      message: "The messages that couldn't be delivered will be removed from this phone.",
       confirmLabel: 'Delete',
       isDestructive: true,
       worksOffline: true,
@@ -46,7 +46,7 @@ export function UnsentMessage(props: UnsentMessageProps) {
   const { runRequest } = useRequest();
   const errorColor = useColors().tones.error.text;
   // Does not reveal a block, which is the usual cause of a refusal.
-  const explanation = isRefused ? 'This couldn’t be delivered.' : 'Not sent. Tap to retry.';
+  const explanation = isRefused ? "This couldn't be delivered." : 'Not sent. Tap to retry.';
   useScreenReaderMessage(hasExplanation ? explanation : null);
 
   function retrySending(): void {
