@@ -109,6 +109,17 @@ describe('the detail', () => {
 
     expect(app.getByRole('button', { name: 'Call (202) 555-0178' })).toBeOnTheScreen();
   });
+
+  it('does not offer sellers a call to their own number', async () => {
+    const owner = await seedResident(complex, { phone: '+12025550178', showPhone: true });
+    await seedListing(owner);
+    const app = await openMarketplace(owner);
+
+    await app.press(/^Test listing/);
+    await app.findByText('Neighbors can see your number');
+
+    expect(app.queryByRole('button', { name: /^Call/ })).toBeNull();
+  });
 });
 
 describe('the form', () => {

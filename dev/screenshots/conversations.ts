@@ -31,6 +31,9 @@ export const conversationScenes: Scene[] = [
     run: async (phone, capture) => {
       await phone.press(/^Conversations/);
       await phone.press(/María García.*skates/);
+      await phone.press(/^About Roller skates/);
+      await capture('sold-listing');
+      await phone.press('Back');
       await phone.press('Conversation options');
       await phone.press(/^Block/);
       await phone.press('Block neighbor');
@@ -71,6 +74,9 @@ export const conversationScenes: Scene[] = [
       await phone.press(/Daniel Okafor.*bike/);
       await phone.waitForText('Perfect. 6:30?');
       await capture('thread');
+      await phone.press(/^About Kids' bike/);
+      await capture('reserved-listing');
+      await phone.press('Back');
       // Reads continue, so the app is online and the write times out.
       await phone.page.route(/Firestore\/Write/, route => route.abort());
       await sendMessage(phone, 'I’ll bring cash.');

@@ -4,7 +4,7 @@ import type { Conversation } from '../../../domain/conversation';
 import { joinDetails } from '../../../domain/text';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { GUTTER, SPACING } from '../../constants/layout';
@@ -35,17 +35,19 @@ export function SubjectBar({ conversation }: { conversation: Conversation }) {
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <SubjectThumbnail subject={subject} size={44} />
-      <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {title}
-        </Text>
-        {detail !== '' && (
-          <Text variant="caption" isSecondary numberOfLines={1}>
-            {detail}
+      <Row isFlexible isWrapping gap="xs">
+        <Column style={styles.summary}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {title}
           </Text>
-        )}
-      </Column>
-      {badge && <Badge {...badge} />}
+          {detail !== '' && (
+            <Text variant="caption" isSecondary numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+        </Column>
+        {badge && <Badge {...badge} />}
+      </Row>
       {isAvailable && <Icon name="chevron-right" color={colors.secondaryText} />}
     </Touchable>
   );
@@ -60,4 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 2,
     borderBottomWidth: 1,
   },
+  // A long title is truncated, and the badge wraps only at large text sizes.
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

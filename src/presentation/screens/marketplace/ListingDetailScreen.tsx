@@ -29,11 +29,18 @@ import { useSellerActions } from './useSellerActions';
 const TITLE = 'Listing';
 const SAFETY_ADVICE = 'Meet in a common area such as the lobby. No payments go through this app.';
 
-const STATUS_MESSAGES: Record<ListingStatus, string | null> = {
+const NEIGHBOR_STATUS_MESSAGES: Record<ListingStatus, string | null> = {
   open: null,
   reserved: 'The seller is holding this item. You can still message them.',
   sold: 'This item has been sold.',
   withdrawn: 'The seller has withdrawn this listing.',
+};
+
+const SELLER_STATUS_MESSAGES: Record<ListingStatus, string | null> = {
+  open: null,
+  reserved: "While it's reserved, neighbors won't find it in the Marketplace.",
+  sold: "It's no longer in the Marketplace. Your conversations stay open.",
+  withdrawn: "Neighbors won't find it in the Marketplace until you reopen it.",
 };
 
 function ListingSummary({ listing }: { listing: Listing }) {
@@ -65,7 +72,9 @@ function ListingDetail({ listing }: { listing: Listing }) {
   const isSeller = useMember().userId === sellerId;
   const isActive = isListingActive(listing);
   const age = formatAge(listing.createdAt, useTimeContext());
-  const statusMessage = isSeller ? null : STATUS_MESSAGES[listing.status];
+  const statusMessages = isSeller ? SELLER_STATUS_MESSAGES : NEIGHBOR_STATUS_MESSAGES;
+  // A hidden listing has the moderation notice instead.
+  const statusMessage = !listing.hidden && statusMessages[listing.status];
 
   const sellerFooter = !listing.isRemoved && <SellerButtons listing={listing} />;
   const neighborFooter = isActive && (

@@ -14,7 +14,7 @@ interface StatusButton extends Pick<ButtonProps, 'label' | 'variant'> {
 /** Withdrawing is in the header's menu. */
 const STATUS_BUTTONS: StatusButton[] = [
   { status: 'reserved', label: 'Reserve', variant: 'tonal', successMessage: 'Marked as reserved' },
-  { status: 'open', label: 'Reopen', variant: 'tonal', successMessage: 'Back in the Marketplace' },
+  { status: 'open', label: 'Reopen', variant: 'tonal', successMessage: 'Listing reopened' },
   { status: 'sold', label: 'Mark as sold', variant: 'primary', successMessage: 'Marked as sold' },
 ];
 

@@ -14,7 +14,7 @@ export const LISTING_TYPE_LABELS: Record<ListingType, string> = {
 };
 
 export const CONDITION_LABELS: Record<ListingCondition, string> = {
-  new: 'New',
+  new: 'New condition',
   good: 'Good condition',
   fair: 'Fair condition',
 };

@@ -6,7 +6,7 @@ import { ResidentLine } from '../../../components/ResidentLine';
 import { Section } from '../../../components/Section';
 import { Column, Row } from '../../../components/Stack';
 import { SPACING } from '../../../constants/layout';
-import { useComplex } from '../../../hooks/useAccount';
+import { useComplex, useMember } from '../../../hooks/useAccount';
 import { useCallPhone } from '../../../hooks/useCallPhone';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
 import { useMemberServices } from '../../../providers/contexts';
@@ -17,12 +17,19 @@ interface OwnerCardProps {
   detail: string;
 }
 
-export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
-  const { countryCode } = useComplex();
+function PhoneRow({ phone, isOwn }: { phone: string; isOwn: boolean }) {
   const callPhone = useCallPhone();
+  const formattedPhone = formatPhoneNumber(phone, useComplex().countryCode);
+  if (isOwn) {
+    return <ListRow icon="call" title={formattedPhone} subtitle="Neighbors can see your number" />;
+  }
+  return <ListRow icon="call" title={`Call ${formattedPhone}`} onPress={() => callPhone(phone)} />;
+}
+
+export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
+  const { userId } = useMember();
   // Live, so that the phone number disappears as soon as its owner stops showing it.
   const { row: profile } = useLiveDocument(useMemberServices().residents.watchProfile(ownerId));
-  const phone = profile?.phone;
   return (
     <Section>
       <Row gap="sm" isWrapping style={styles.owner}>
@@ -31,13 +38,7 @@ export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
         </Column>
         {profile?.role === 'resident' && <Badge label="Verified" tone="success" icon="verified" />}
       </Row>
-      {phone && (
-        <ListRow
-          icon="call"
-          title={`Call ${formatPhoneNumber(phone, countryCode)}`}
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      {profile?.phone && <PhoneRow phone={profile.phone} isOwn={ownerId === userId} />}
     </Section>
   );
 }
