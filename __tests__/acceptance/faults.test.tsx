@@ -1,7 +1,11 @@
+import { OFFLINE_MESSAGE } from '../../src/presentation/errorMessages';
 import { seedAnnouncement } from '../support/builders';
 import { seedPost } from '../support/community';
+import { findDocuments } from '../support/documents';
+import { startFaultProxy } from '../support/faultProxy';
 import { launchApp } from '../support/launchApp';
 import { seedPopulatedComplex } from '../support/populatedComplex';
+import { waitUntil } from '../support/waitUntil';
 
 let complex;
 
@@ -60,4 +64,49 @@ it('offers a way back from a screen that throws', async () => {
 
   expect(await app.findByText('Window cleaning')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+describe('a form whose request fails', () => {
+  let proxy;
+  let app;
+
+  async function publishAnnouncement(title) {
+    await app.fill('Title', title);
+    await app.fill('Message', 'Details follow.');
+    await app.press('Publish');
+  }
+
+  beforeEach(async () => {
+    proxy = await startFaultProxy();
+    app = await launchApp(complex.manager, { ports: proxy.ports });
+    await app.findByText('Window cleaning');
+    await app.press('New announcement');
+  });
+
+  it('is not sent when the connection returns', async () => {
+    proxy.cutConnection();
+    await publishAnnouncement('Unsent');
+    await app.findByText(OFFLINE_MESSAGE);
+    await app.findByRole('button', { name: 'Publish', busy: false });
+
+    proxy.restoreConnection();
+    await app.press('Close');
+    // Firestore sends queued writes in order, so this read receipt would follow the announcement.
+    await app.press(/Window cleaning/);
+    const filters = { userId: complex.manager.userId };
+    await waitUntil(async () => (await findDocuments('announcementReads', filters)).length > 0);
+
+    expect(await findDocuments('announcements', { title: 'Unsent' })).toEqual([]);
+  });
+
+  it('reports the failure after the user has left it', async () => {
+    proxy.delayResponses();
+    await publishAnnouncement('Water off');
+    await app.findByRole('button', { name: 'Publish', busy: true });
+
+    await app.press('Close');
+    proxy.cutConnection();
+
+    expect(await app.findByText(/couldn't reach the server/)).toBeOnTheScreen();
+  });
 });

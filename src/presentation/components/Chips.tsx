@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: RADIUS.full,
   },
