@@ -25,8 +25,11 @@ async function waitForContent(page: Page, isLoadingExpected: boolean): Promise<v
   if (!isLoadingExpected) {
     await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   }
+  // The browser does not load an image that is hidden or far below the screen.
   const areImagesComplete = () =>
-    [...document.images].every(image => image.complete || !image.checkVisibility());
+    [...document.images].every(
+      image => image.complete || !image.checkVisibility() || image.y > innerHeight,
+    );
   await page.waitForFunction(areImagesComplete, null, { timeout: IMAGE_TIMEOUT_MS });
 }
 
