@@ -21,6 +21,9 @@ const MEMBER_CALLABLES = [
   'updateRequestStatus',
 ];
 
+/** The role that an upload needs depends on its `kind`. Other callables authorize before parsing. */
+const REQUESTS = { uploadMedia: { kind: 'posts', parentId: createId(), base64: 'AAAA' } };
+
 /** Reads the names from the source, so that a new callable counts as manager-only until listed. */
 function listCallablesExcept(excludedNames) {
   return readdirSync('functions/src', { recursive: true })
@@ -77,7 +80,9 @@ describe.each([
   it('is refused by every callable that needs the lost access', async () => {
     const codesByName = {};
     for (const name of expected.deniedCallables) {
-      codesByName[name] = await callFunction(client, name, {}).catch(error => error.code);
+      codesByName[name] = await callFunction(client, name, REQUESTS[name] ?? {}).catch(
+        error => error.code,
+      );
     }
 
     expect(codesByName).toHaveProperty('updateMembership');

@@ -33,6 +33,7 @@ it('imports 2,000 rows, then approves 600 matches in one action with progress', 
     await manager.press('Import roster');
     await manager.chooseFile('Choose a file', 'roster.csv', Buffer.from(buildRosterCsv(entries)));
     await manager.press('Import 2,000 residents');
+    await manager.waitForText('Roster saved with 2,000 residents');
     await manager.press('Approve 600 matches');
     await manager.press('Approve now');
     await manager.waitForText(/^[1-9]\d+ of 600$/);

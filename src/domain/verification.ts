@@ -12,7 +12,7 @@ export type RosterStatus = 'match' | 'unverified' | 'otherResidence' | 'unlisted
 
 export interface ApplicantCheck extends Application {
   rosterStatus: RosterStatus;
-  /** The residences that the roster lists under the applicant's e-mail. */
+  /** The matching residence, or else all that the roster lists under the applicant's e-mail. */
   listedResidences: Residence[];
   /** The approved members of the unit. */
   occupantCount: number;

@@ -11,7 +11,8 @@ import {
 } from '../../../src/domain/verification';
 import { requireManager } from '../core/authorization';
 import type { CallRequest, ServerContext } from '../core/context';
-import { readRows } from '../core/documents';
+import { readRows, toOptionalRow } from '../core/documents';
+import { getRosterEntryId } from '../roster/saveRosterEntries';
 
 /** The limit of Firestore's `in` filter. Auth's lookup accepts more. */
 const CHUNK_SIZE = 30;
@@ -20,16 +21,36 @@ function queryComplex({ firestore }: ServerContext, complexId: string, name: str
   return firestore.collection(name).where('complexId', '==', complexId);
 }
 
+/** Reads each match by its id, so that only the other applicants need a query by e-mail. */
+async function findRosterEntries(
+  context: ServerContext,
+  complexId: string,
+  applicants: Membership[],
+): Promise<RosterEntry[]> {
+  const roster = context.firestore.collection('roster');
+  const snapshots = await context.firestore.getAll(
+    ...applicants.map(applicant => roster.doc(getRosterEntryId(complexId, applicant))),
+  );
+  const matches = snapshots.flatMap(snapshot => toOptionalRow<RosterEntry>(snapshot) ?? []);
+  const unmatchedEmails = applicants
+    .filter((_applicant, index) => !snapshots[index]?.exists)
+    .map(applicant => applicant.email.toLowerCase());
+  if (unmatchedEmails.length === 0) {
+    return matches;
+  }
+  const query = queryComplex(context, complexId, 'roster').where('email', 'in', unmatchedEmails);
+  return [...matches, ...(await readRows<RosterEntry>(query))];
+}
+
 async function checkChunk(
   context: ServerContext,
   complexId: string,
   applicants: Membership[],
 ): Promise<ApplicantCheck[]> {
   const userIds = applicants.map(applicant => applicant.userId);
-  const emails = applicants.map(applicant => applicant.email.toLowerCase());
   const [accounts, entries, occupants, removals] = await Promise.all([
     context.auth.getUsers(userIds.map(uid => ({ uid }))),
-    readRows<RosterEntry>(queryComplex(context, complexId, 'roster').where('email', 'in', emails)),
+    findRosterEntries(context, complexId, applicants),
     readRows<Membership>(
       queryComplex(context, complexId, 'memberships')
         .where('status', '==', 'approved')

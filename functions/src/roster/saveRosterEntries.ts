@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { array, object } from 'yup';
-import { getResidenceKey } from '../../../src/domain/membership';
+import { getResidenceKey, type Residence } from '../../../src/domain/membership';
 import type { Tower } from '../../../src/domain/property';
 import {
   ROSTER_LIMITS,
@@ -24,10 +24,14 @@ const requestSchema = object({
 });
 
 /** The id depends on the e-mail and the residence, so a repeated import finds the same document. */
+export function getRosterEntryId(complexId: string, entry: Residence & { email: string }): string {
+  const identity = JSON.stringify([complexId, entry.email.toLowerCase(), getResidenceKey(entry)]);
+  return createHash('sha256').update(identity).digest('hex').slice(0, 32);
+}
+
 export function buildRosterDocument(complexId: string, entry: RosterEntryInput) {
-  const identity = JSON.stringify([complexId, entry.email, getResidenceKey(entry)]);
   return {
-    id: createHash('sha256').update(identity).digest('hex').slice(0, 32),
+    id: getRosterEntryId(complexId, entry),
     data: { ...entry, complexId, sortName: foldText(entry.displayName) },
   };
 }

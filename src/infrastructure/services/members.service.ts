@@ -19,7 +19,7 @@ import type { MemberDependencies } from '../dependencies';
 // One more than a badge can display, so that the first page also supplies the badge's count.
 const APPLICANT_PAGE_SIZE = 100;
 
-// The check runs three queries and an Auth lookup per 30 applicants.
+// The check runs several reads and an Auth lookup per 30 applicants.
 const CHECK_TIMEOUT_MS = MINUTE_MS;
 
 export type MemberFilter =
