@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorPair, Palette } from '../constants/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING, TOUCH_TARGET } from '../constants/layout';
+import { MAX_FONT_SCALE } from '../constants/typography';
 import { useColors } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,7 +54,13 @@ export function Button({ label, variant = 'primary', icon, isLoading, ...props }
     >
       {isLoading && <ActivityIndicator color={text} />}
       {!isLoading && icon && <Icon name={icon} size={20} color={text} />}
-      <Text variant="bodyStrong" color={text} isCentered style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={text}
+        isCentered
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, GUTTER, RADIUS, SHADOW, SPACING } from '../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { Button, type ButtonProps } from './Button';
 
 /** The space that a list leaves under its last row. */
@@ -11,7 +12,12 @@ interface FloatingButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
 
 export function FloatingButton({ bottomInset, ...button }: FloatingButtonProps) {
   return (
-    <Button {...button} icon="add" style={[styles.button, { bottom: GUTTER + bottomInset }]} />
+    <Button
+      {...button}
+      icon="add"
+      maxFontScale={MAX_BAR_FONT_SCALE}
+      style={[styles.button, { bottom: GUTTER + bottomInset }]}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOW, SPACING, TOUCH_TARGET } from '../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useColors } from '../hooks/useTheme';
 import type { Option } from './Chips';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function SegmentedControl<Value>({
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? colors.text : colors.tones.neutral.text}
                 isCentered
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

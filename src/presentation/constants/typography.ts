@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
-/** For text in bars whose width is fixed: headers, tabs and count badges. */
+/** For text in bars whose width is fixed: headers, segments and floating buttons. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   formatNotificationTitle,
   isNeighborAction,
@@ -46,18 +47,22 @@ export const NotificationCard = memo(function NotificationCardView(props: {
             {title}
           </Text>
           {text !== '' && (
-            <Text variant="caption" isSecondary numberOfLines={2}>
+            <Text isSecondary numberOfLines={2}>
               {text}
             </Text>
           )}
-        </Column>
-        <Column gap="sm" align="flex-end">
           <Text variant="caption" isSecondary>
             {age}
           </Text>
-          {!read && <UnreadDot />}
         </Column>
+        {!read && (
+          <View style={styles.dot}>
+            <UnreadDot />
+          </View>
+        )}
       </Row>
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ dot: { alignSelf: 'center' } });
