@@ -130,6 +130,17 @@ describe('the request form', () => {
     expect(await app.findByText('Use at least 10 characters.')).toBeOnTheScreen();
   });
 
+  it('points to the missing area from beside the submit button', async () => {
+    await seedArea(complex);
+    const app = await openForm();
+    await app.fill('Title', 'Cold water');
+    await app.fill('Description', 'The heater shows E4.');
+
+    await app.press('Send request');
+
+    expect(await app.findByText('Choose an area at the top first.')).toBeOnTheScreen();
+  });
+
   it('asks for areas when none is active', async () => {
     await seedArea(complex, { active: false });
 

@@ -77,6 +77,9 @@ function RequestForm({ areas }: { areas: Area[] }) {
     },
   });
   const { areaId, title, description, priority, photoUris } = form.values;
+  // Once the text fields are filled in, a small screen has scrolled past the area's own error.
+  const isAreaErrorHidden = !!form.getError('areaId') && !!description;
+  const submitError = isAreaErrorHidden ? 'Choose an area at the top first.' : form.submitError;
 
   function leaveForIssue(knownIssueId: string): void {
     // Text and photos stay as a draft, in case they describe another problem.
@@ -87,7 +90,7 @@ function RequestForm({ areas }: { areas: Area[] }) {
   }
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Send request">
+    <FormScreen title={TITLE} form={{ ...form, submitError }} submitLabel="Send request">
       <EmergencyNotice />
       <Field label="Area" error={form.getError('areaId')}>
         <ChipGroup>
