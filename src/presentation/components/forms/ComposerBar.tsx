@@ -31,7 +31,14 @@ export function ComposerBar({ lengthLimit, onSend, isSending, error, ...input }:
       )}
       <Row gap="sm" align="flex-end">
         <View style={[styles.box, boxColors]}>
-          <Input multiline placeholder={input.label} {...input} style={styles.input} />
+          <Input
+            multiline
+            placeholder={input.label}
+            {...input}
+            // A successful send clears the input, and making it read-only would close the keyboard.
+            onChangeText={isSending ? undefined : input.onChangeText}
+            style={styles.input}
+          />
         </View>
         <Touchable
           label="Send"

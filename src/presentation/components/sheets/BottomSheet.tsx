@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   backdrop: { flexGrow: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { paddingTop: SPACING.md, paddingLeft: GUTTER, paddingRight: SPACING.sm },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, padding: GUTTER, paddingTop: SPACING.xs },
 });
