@@ -11,7 +11,7 @@ import { conversationReads, conversations, messages } from '../../data/collectio
 import { createDocumentSource } from '../../data/live/documentSource';
 import { createListSource } from '../../data/live/listSource';
 import { withTimeout } from '../../data/timeout';
-import { createDocument } from '../../data/writes';
+import { createDocument, queueDocument } from '../../data/writes';
 import {
   buildConversationId,
   RECENT_CONVERSATION_COUNT,
@@ -82,8 +82,7 @@ export function createConversationsService({ client, complexId, member }: Member
       const conversationId = buildConversationId(subject, userId);
       const reference = conversations.getDocumentReference(client, conversationId);
       const snapshot = await withTimeout(getDocFromServer(reference));
-      // An earlier attempt that timed out is visible here before it has been committed.
-      if (!snapshot.exists() || snapshot.metadata.hasPendingWrites) {
+      if (!snapshot.exists()) {
         await createDocument(reference, {
           complexId,
           participantIds: [userId, subject.ownerId],
@@ -98,7 +97,7 @@ export function createConversationsService({ client, complexId, member }: Member
     },
 
     sendMessage(message: Pick<Message, 'id' | 'conversationId' | 'text'>): Promise<void> {
-      return createDocument(messages.getDocumentReference(client, message.id), {
+      return queueDocument(messages.getDocumentReference(client, message.id), {
         complexId,
         conversationId: message.conversationId,
         senderId: userId,
