@@ -11,6 +11,8 @@ export function findChromium(): string {
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
+    // Playwright would exit at once, before the command has stopped its emulators.
+    handleSIGINT: false,
     args: ['--disable-gpu', '--disable-quic'],
   });
 }

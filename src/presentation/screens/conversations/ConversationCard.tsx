@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { UnreadDot } from '../../components/UnreadDot';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -60,7 +61,7 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
             <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
               {displayName}
             </Text>
-            <Text variant="caption" isSecondary>
+            <Text variant="caption" isSecondary maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {age}
             </Text>
           </Row>

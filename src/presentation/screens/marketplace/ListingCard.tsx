@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Stack';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -41,7 +42,11 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
       <Photo uri={listing.photoUrls[0] ?? ''} size="thumbnail" style={styles.cover} />
       <Column style={styles.content}>
         <Row gap="xs" justify="space-between" isWrapping>
-          <Text variant="subheading" color={colors.primary}>
+          <Text
+            variant="subheading"
+            color={colors.primary}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {terms}
           </Text>
           {badge && <Badge {...badge} />}
