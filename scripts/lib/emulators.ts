@@ -50,7 +50,6 @@ function createCliStateDirectory(): string {
 }
 
 export async function startEmulators({ isWatching = false } = {}): Promise<void> {
-  require('../../firestore.d/assemble');
   requireProgram(['java'], 'Java 17 or newer');
   const firebasePath = requireProgram(['firebase'], 'the Firebase CLI');
   const ports = getPorts();

@@ -1,5 +1,0 @@
-    // Roster
-
-    match /roster/{entryId} {
-      allow read: if isManager(resource.data.complexId);
-    }
