@@ -10,13 +10,13 @@ afterEach(() => [...runningProxies].forEach(proxy => proxy.close()));
 
 /** A loopback TCP proxy in front of the emulators. Pass its `ports` to `launchApp`. */
 export async function startFaultProxy() {
-  const sockets = new Set();
+  const clients = new Set();
   const heldResponses = [];
   let mode = 'open';
   let lossMarker = null;
 
   function destroyConnections() {
-    sockets.forEach(socket => socket.destroy());
+    clients.forEach(client => client.destroy());
     heldResponses.length = 0;
   }
 
@@ -25,16 +25,15 @@ export async function startFaultProxy() {
       client.destroy();
       return;
     }
-    const upstream = connect(targetPort, HOST);
+    // As in a real outage, the server never learns that the client is gone. The Firestore emulator
+    // fails any commit, of any test, that runs while a listener's connection is dropping.
+    const upstream = connect(targetPort, HOST).unref();
+    clients.add(client);
+    client.on('close', () => clients.delete(client));
+    upstream.on('close', () => client.destroy());
     for (const socket of [client, upstream]) {
-      sockets.add(socket);
       socket.setNoDelay();
       socket.on('error', () => {});
-      socket.on('close', () => {
-        sockets.delete(socket);
-        client.destroy();
-        upstream.destroy();
-      });
     }
     client.on('data', chunk => {
       if (lossMarker && chunk.includes(lossMarker)) {
@@ -43,9 +42,10 @@ export async function startFaultProxy() {
       }
       upstream.write(chunk);
     });
-    upstream.on('data', chunk =>
-      mode === 'delayed' ? heldResponses.push(() => client.write(chunk)) : client.write(chunk),
-    );
+    upstream.on('data', chunk => {
+      const sendResponse = () => client.destroyed || client.write(chunk);
+      return mode === 'delayed' ? heldResponses.push(sendResponse) : sendResponse();
+    });
   }
 
   const servers = SERVICE_NAMES.map(name =>

@@ -19,13 +19,13 @@ export function createFirestorePushGateway(
 ): PushGateway {
   let token: string | null = null;
 
-  async function register(): Promise<string> {
+  async function registerDevice(): Promise<string> {
     token ??= (await storage.getItem(PUSH_TOKEN_KEY).catch(ignoreStorageError)) ?? createId();
     await storage.setItem(PUSH_TOKEN_KEY, token).catch(ignoreStorageError);
     return token;
   }
 
-  async function unregister(): Promise<void> {
+  async function unregisterDevice(): Promise<void> {
     token = null;
     await storage.removeItem(PUSH_TOKEN_KEY).catch(ignoreStorageError);
     await notifier.clearNotifications();
@@ -84,8 +84,8 @@ export function createFirestorePushGateway(
   }
 
   return {
-    register,
-    unregister,
+    register: registerDevice,
+    unregister: unregisterDevice,
     onReceive,
     onOpen: listener => notifier.onOpen(listener),
     permissionState: () => notifier.getPermissionState(),

@@ -42,7 +42,7 @@ export function createAccountDeletionService({ client, complexId, device }: Depe
     return providers.some(({ providerId }) => providerId === PROVIDER_IDS[method]);
   }
 
-  async function reauthenticate(credential: AuthCredential): Promise<void> {
+  async function reauthenticateUser(credential: AuthCredential): Promise<void> {
     const user = await requireCurrentUser(client.auth);
     // Signs out a user whom an earlier attempt deleted without receiving the response.
     await withTimeout(reload(user));
@@ -66,7 +66,7 @@ export function createAccountDeletionService({ client, complexId, device }: Depe
 
     async reauthenticateWithPassword(password: string): Promise<Reauthentication> {
       const { email } = await requireCurrentUser(client.auth);
-      await reauthenticate(EmailAuthProvider.credential(email ?? '', password));
+      await reauthenticateUser(EmailAuthProvider.credential(email ?? '', password));
       return {};
     },
 
@@ -76,7 +76,7 @@ export function createAccountDeletionService({ client, complexId, device }: Depe
       if (!credential) {
         return null;
       }
-      await reauthenticate(toAuthCredential(provider, credential));
+      await reauthenticateUser(toAuthCredential(provider, credential));
       return provider === 'apple' ? { appleAuthorizationCode: credential.authorizationCode } : {};
     },
 

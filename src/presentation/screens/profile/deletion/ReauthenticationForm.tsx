@@ -42,7 +42,7 @@ function ProviderConfirmation({
   const { accountDeletion } = useServices();
   const { closeSheet } = useSheet();
 
-  async function reauthenticate(): Promise<void> {
+  async function reauthenticateUser(): Promise<void> {
     const reauthentication = await accountDeletion.reauthenticateWithProvider(provider);
     if (reauthentication) {
       await onReauthenticated(reauthentication);
@@ -54,7 +54,7 @@ function ProviderConfirmation({
       message={`Sign in with ${PROVIDER_NAMES[provider]} once more to delete your account. This can't be undone.`}
       confirmLabel={SUBMIT_LABEL}
       isDestructive
-      onConfirm={reauthenticate}
+      onConfirm={reauthenticateUser}
       onClose={closeSheet}
     />
   );
