@@ -1,3 +1,4 @@
+import { createId } from '../../src/domain/ids';
 import { OFFLINE_MESSAGE } from '../../src/presentation/errorMessages';
 import { seedAnnouncement } from '../support/builders';
 import { seedPost } from '../support/community';
@@ -100,9 +101,10 @@ describe('a form whose request fails', () => {
   });
 
   it('reports the failure after the user has left it', async () => {
-    proxy.delayResponses();
-    await publishAnnouncement('Water off');
-    await app.findByRole('button', { name: 'Publish', busy: true });
+    const title = createId();
+    proxy.delayResponsesAfter(title);
+    await publishAnnouncement(title);
+    await waitUntil(async () => (await findDocuments('announcements', { title })).length > 0);
 
     await app.press('Close');
     proxy.cutConnection();
