@@ -9,5 +9,3 @@ export const TEST_LOGINS = {
   rejected: { email: 'victor@example.com', description: 'Rejected, with a reason' },
   newcomer: { email: 'newcomer@example.com', description: 'Has not applied yet' },
 };
-
-export type TestLoginName = keyof typeof TEST_LOGINS;

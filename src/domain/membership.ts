@@ -40,7 +40,6 @@ export function defineJoinInput(countryCode: string) {
     unit: unitInputSchema,
   });
 }
-export type JoinInput = InferType<ReturnType<typeof defineJoinInput>>;
 
 export const reasonInputSchema = object({
   reason: defineRequiredText('Give a reason.', MEMBERSHIP_LIMITS.maxReasonLength),

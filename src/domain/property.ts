@@ -44,7 +44,6 @@ export function defineAreaInput(existingNames: string[]) {
     towerId: string().nullable().default(null),
   });
 }
-export type AreaInput = InferType<ReturnType<typeof defineAreaInput>>;
 
 export function getNextSort(rows: { sort: number }[]): number {
   return Math.max(-1, ...rows.map(row => row.sort)) + 1;

@@ -28,4 +28,3 @@ export const deviceTokenSchema = defineDocument({
   platform: field.text,
   updatedAt: field.time,
 });
-export type DeviceToken = InferType<typeof deviceTokenSchema>;
