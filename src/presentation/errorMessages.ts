@@ -18,6 +18,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   'auth/user-not-found': WRONG_CREDENTIALS_MESSAGE,
   'auth/weak-password': 'Choose a longer password.',
   'auth/wrong-password': WRONG_CREDENTIALS_MESSAGE,
+  cancelled: UNREACHABLE_MESSAGE,
   'deadline-exceeded': 'This is taking too long. Check your connection and try again.',
   // A callable reports a dropped connection and an uncaught exception alike.
   internal: "That didn't go through. Check your connection and try again.",
