@@ -55,6 +55,8 @@ export async function seedActiveMember(complex, overrides = {}) {
   const text = `${member.displayName}, (202) 555-0166, ${member.email}`;
   const mention = buildResolvedText(`Thanks @${member.displayName}!`, member);
 
+  // A trigger pushes only to a device that is already registered.
+  await seedDeviceToken(neighbor);
   const post = await seedPost(member, { text });
   const neighborPost = await seedPost(neighbor, mention);
   const conversation = await seedConversation(member, neighbor, { lastMessageText: text });
@@ -63,7 +65,6 @@ export async function seedActiveMember(complex, overrides = {}) {
   await Promise.all([
     seedRosterRow(member),
     seedDeviceToken(member),
-    seedDeviceToken(neighbor),
     seedPreferences(member, { types: { reply: false } }),
     seedBlock(member, manager),
     seedReply(member, neighborPost, { text }),
