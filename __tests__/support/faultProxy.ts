@@ -10,13 +10,13 @@ afterEach(() => [...runningProxies].forEach(proxy => proxy.close()));
 
 /** A loopback TCP proxy in front of the emulators. Pass its `ports` to `launchApp`. */
 export async function startFaultProxy() {
-  const clients = new Set();
+  const sockets = new Set();
   const heldResponses = [];
   let mode = 'open';
   let lossMarker = null;
 
   function destroyConnections() {
-    clients.forEach(client => client.destroy());
+    sockets.forEach(socket => socket.destroy());
     heldResponses.length = 0;
   }
 
@@ -25,15 +25,16 @@ export async function startFaultProxy() {
       client.destroy();
       return;
     }
-    // As in a real outage, the server never learns that the client is gone. The Firestore emulator
-    // fails any commit, of any test, that runs while a listener's connection is dropping.
-    const upstream = connect(targetPort, HOST).unref();
-    clients.add(client);
-    client.on('close', () => clients.delete(client));
-    upstream.on('close', () => client.destroy());
+    const upstream = connect(targetPort, HOST);
     for (const socket of [client, upstream]) {
+      sockets.add(socket);
       socket.setNoDelay();
       socket.on('error', () => {});
+      socket.on('close', () => {
+        sockets.delete(socket);
+        client.destroy();
+        upstream.destroy();
+      });
     }
     client.on('data', chunk => {
       if (lossMarker && chunk.includes(lossMarker)) {
@@ -42,10 +43,9 @@ export async function startFaultProxy() {
       }
       upstream.write(chunk);
     });
-    upstream.on('data', chunk => {
-      const sendResponse = () => client.destroyed || client.write(chunk);
-      return mode === 'delayed' ? heldResponses.push(sendResponse) : sendResponse();
-    });
+    upstream.on('data', chunk =>
+      mode === 'delayed' ? heldResponses.push(() => client.write(chunk)) : client.write(chunk),
+    );
   }
 
   const servers = SERVICE_NAMES.map(name =>
