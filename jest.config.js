@@ -13,10 +13,7 @@ const ESM_PACKAGES = [
 const common = {
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  setupFilesAfterEnv: [
-    '<rootDir>/__tests__/support/releaseTimers.ts',
-    '<rootDir>/__tests__/support/retryOnce.ts',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/retryOnce.ts'],
 };
 
 module.exports = {
