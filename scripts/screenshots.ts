@@ -5,6 +5,7 @@ import { openPreview, PHONE_VIEWPORT } from '../dev/automation/previewPhone';
 import { SCENES_BY_FEATURE } from '../dev/screenshots';
 import { writeContactSheets } from '../dev/screenshots/contactSheet';
 import type { Scene } from '../dev/screenshots/scene';
+import { withTextScale } from '../dev/screenshots/textScale';
 import { addCleanup, runCommand, UsageError } from './lib/command';
 import { startDemoStack } from './lib/demoStack';
 import { selectTestPorts } from './lib/emulators';
@@ -14,9 +15,10 @@ const IMAGE_TIMEOUT_MS = 10_000;
 
 // The last variant is the state in which the scene continues.
 const VARIANTS = [
-  { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
-  { name: 'small', colorScheme: 'light', viewport: { width: 360, height: 640 } },
-  { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  { name: 'large', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
+  { name: 'small', colorScheme: 'light', viewport: { width: 360, height: 640 }, fontScale: 1 },
+  { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
 ] as const;
 
 /** Gives skeletons and images time to resolve. A scene that shows a skeleton is captured as it is. */
@@ -33,6 +35,17 @@ async function waitForContent(page: Page, isLoadingExpected: boolean): Promise<v
   await page.waitForFunction(areImagesComplete, null, { timeout: IMAGE_TIMEOUT_MS });
 }
 
+async function captureVariants(page: Page, outputPrefix: string): Promise<void> {
+  for (const { name, colorScheme, viewport, fontScale } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await withTextScale(page, fontScale, async () => {
+      await page.waitForTimeout(TRANSITION_WAIT_MS);
+      await page.screenshot({ path: `${outputPrefix}-${name}.png` });
+    });
+  }
+}
+
 async function captureFeature(browser: Browser, feature: string, scenes: Scene[]): Promise<number> {
   const outputDirectory = `build/screenshots/${feature}`;
   rmSync(outputDirectory, { recursive: true, force: true });
@@ -46,12 +59,7 @@ async function captureFeature(browser: Browser, feature: string, scenes: Scene[]
     try {
       await runScene(phone, async name => {
         await waitForContent(page, name.includes('loading'));
-        for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
-          await page.emulateMedia({ colorScheme });
-          await page.setViewportSize(viewport);
-          await page.waitForTimeout(TRANSITION_WAIT_MS);
-          await page.screenshot({ path: `${outputDirectory}/${name}-${variantName}.png` });
-        }
+        await captureVariants(page, `${outputDirectory}/${name}`);
         names.push(name);
       });
     } catch (error) {

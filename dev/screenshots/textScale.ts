@@ -1,0 +1,44 @@
+import type { Page } from 'playwright-core';
+
+/** The part of a React fiber that leads to the props of the nearest `Text` or `TextInput`. */
+interface TextFiber {
+  return: TextFiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/** Runs in the page. Returns CSS rules, since React would overwrite an inline style. */
+function buildScaledRules(fontScale: number): string[] {
+  const elements = [...document.querySelectorAll<HTMLElement>('#root [dir], input, textarea')];
+  return elements.map((element, index) => {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+    let scale = 1;
+    for (let fiber: TextFiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+      const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (!allowFontScaling || maxFontSizeMultiplier) {
+        scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
+        break;
+      }
+    }
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = String(index);
+    return `[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`;
+  });
+}
+
+/**
+ * Stands in for the phone's text size setting while `runTask` runs. It scales the mounted text within
+ * the limits of its props, as a phone does. `fontScale` of `useWindowDimensions` stays 1.
+ */
+export async function withTextScale(
+  page: Page,
+  fontScale: number,
+  runTask: () => Promise<void>,
+): Promise<void> {
+  const rules = await page.evaluate(buildScaledRules, fontScale);
+  const styleElement = await page.addStyleTag({ content: rules.join('\n') });
+  await runTask();
+  await styleElement.evaluate(element => element.parentNode?.removeChild(element));
+}
