@@ -1,7 +1,10 @@
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { FakeMediaStore } from '../../dev/FakeMediaStore';
+import { SPACING } from '../../src/presentation/constants/layout';
 import { seedComplex, seedManager } from '../support/builders';
 import { findDocuments } from '../support/documents';
 import { launchApp } from '../support/launchApp';
+import { waitUntil } from '../support/waitUntil';
 
 let manager;
 let mediaStore;
@@ -29,6 +32,36 @@ it('shows an error beside a field of spaces', async () => {
   await app.press('Publish');
 
   expect(await app.findByText('Enter a title.')).toBeOnTheScreen();
+});
+
+describe('when several fields are invalid', () => {
+  beforeEach(async () => {
+    await app.fill('Title', '');
+    await app.fill('Message', '');
+    jest.clearAllMocks();
+  });
+
+  it('announces only the first error', async () => {
+    await app.press('Publish');
+    await app.findByText('Enter a title.');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Enter a title.']]);
+  });
+
+  it('scrolls to the first invalid field', async () => {
+    const fieldTop = 300;
+    View.prototype.measureLayout.mockImplementationOnce((_parent, onMeasured) =>
+      onMeasured(0, fieldTop),
+    );
+
+    await app.press('Publish');
+
+    await waitUntil(() => ScrollView.prototype.scrollTo.mock.calls.length > 0);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+      y: fieldTop - SPACING.lg,
+      animated: true,
+    });
+  });
 });
 
 it('shows a counter near the limit', async () => {

@@ -1,12 +1,13 @@
 import { useFormik, yupToFormErrors, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
-import type { TextInput } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useDraft } from './useDraft';
 import { useIsMounted } from './useIsMounted';
 import { useRequest } from './useRequest';
 
 interface FormOptions<Values, Input> {
+  /** In the order of the fields on screen, which decides the first invalid one. */
   initialValues: Values;
   /** Converts the values as typed into the input that is sent. */
   schema: { validateSync(values: unknown, options: { abortEarly: boolean }): Input };
@@ -25,6 +26,16 @@ type TextFieldName<Values> = {
 }[keyof Values] &
   string;
 
+/** A `Field`, which scrolls into view when it is focused, or a bare text input. */
+export interface FieldHandle {
+  focus(): void;
+}
+
+interface ErrorProps {
+  ref(field: FieldHandle | null): void;
+  error: string | undefined;
+}
+
 /** The part of a form that its frame needs, whatever its values are. */
 export interface FormStatus {
   isSubmitting: boolean;
@@ -42,10 +53,10 @@ export interface Form<Values> extends FormStatus {
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   setValues(changes: Partial<Values>): void;
   getError(name: keyof Values & string): string | undefined;
-  getFieldProps(name: TextFieldName<Values>): {
-    ref(input: TextInput | null): void;
+  /** For a `Field` around a control that is not a text input. */
+  getErrorProps(name: keyof Values & string): ErrorProps;
+  getFieldProps(name: TextFieldName<Values>): ErrorProps & {
     value: string;
-    error: string | undefined;
     onChangeText(text: string): void;
   };
   focusField(name: TextFieldName<Values>): void;
@@ -61,7 +72,7 @@ export function useForm<Values extends object, Input>(
   );
   const [submitError, setSubmitError] = useState<string | null>(null);
   const { runRequest, isRunning } = useRequest({ onError: setSubmitError });
-  const inputs = useRef(new Map<string, TextInput | null>());
+  const fields = useRef(new Map<string, FieldHandle | null>());
   const isMounted = useIsMounted();
   const isSent = useRef(false);
 
@@ -126,13 +137,26 @@ export function useForm<Values extends object, Input>(
     return typeof error === 'string' ? error : undefined;
   }
 
+  function getErrorProps(name: keyof Values & string): ErrorProps {
+    return {
+      ref: field => {
+        fields.current.set(name, field);
+      },
+      error: getError(name),
+    };
+  }
+
   function focusField(name: string): void {
-    inputs.current.get(name)?.focus();
+    fields.current.get(name)?.focus();
   }
 
   function submitForm(): void {
-    const errors = validateValues(latestValues.current);
-    focusField(Object.keys(initialValues).find(name => name in errors) ?? '');
+    const errors: Record<string, unknown> = validateValues(latestValues.current);
+    const invalidName = Object.keys(initialValues).find(name => typeof errors[name] === 'string');
+    if (invalidName) {
+      focusField(invalidName);
+      AccessibilityInfo.announceForAccessibility(String(errors[invalidName]));
+    }
     formik.submitForm();
   }
 
@@ -154,15 +178,13 @@ export function useForm<Values extends object, Input>(
     setValue,
     setValues,
     getError,
+    getErrorProps,
     focusField,
     submitForm,
     resetForm,
     getFieldProps: name => ({
-      ref: input => {
-        inputs.current.set(name, input);
-      },
+      ...getErrorProps(name),
       value: String(formik.values[name]),
-      error: getError(name),
       onChangeText: text => setValue(name, text),
     }),
   };

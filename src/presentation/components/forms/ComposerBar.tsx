@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useIsOffline } from '../../hooks/useConnection';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -7,22 +8,29 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldError } from './Field';
 import { formatLengthCounter, Input, type InputProps } from './Input';
+import { SubmitNotice } from './SubmitNotice';
 
 interface ComposerBarProps extends InputProps {
   lengthLimit: number;
   onSend(): void;
   isSending?: boolean;
+  /** Why the text is invalid. */
   error?: string | null;
+  /** Why the last attempt to send failed. */
+  submitError?: string | null;
 }
 
-/** The footer of a thread: a growing input and a send button. */
-export function ComposerBar({ lengthLimit, onSend, isSending, error, ...input }: ComposerBarProps) {
+/** The footer of a thread: a growing input, a send button, and the reason that it cannot send. */
+export function ComposerBar(props: ComposerBarProps) {
+  const { lengthLimit, onSend, isSending, error, submitError, ...input } = props;
   const colors = useColors();
+  const isOffline = useIsOffline();
   const counter = formatLengthCounter(input.value, lengthLimit);
-  const isEmpty = input.value.trim() === '';
+  const canSend = input.value.trim() !== '' && !isOffline;
   const boxColors = { backgroundColor: colors.background, borderColor: colors.divider };
   return (
     <Column gap="sm">
+      <SubmitNotice submitError={submitError} />
       {error ? <FieldError message={error} /> : null}
       {counter && (
         <Text variant="caption" isSecondary>
@@ -43,9 +51,9 @@ export function ComposerBar({ lengthLimit, onSend, isSending, error, ...input }:
         <Touchable
           label="Send"
           aria-busy={!!isSending}
-          disabled={isEmpty || isSending}
+          disabled={!canSend || isSending}
           onPress={() => onSend()}
-          style={[styles.send, { backgroundColor: colors.primary }, isEmpty && styles.disabled]}
+          style={[styles.send, { backgroundColor: colors.primary }, !canSend && styles.disabled]}
         >
           {isSending ? (
             <ActivityIndicator color={colors.onPrimary} />

@@ -1,22 +1,32 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { FieldHandle } from '../../hooks/useForm';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useColors } from '../../hooks/useTheme';
+import { useScrollIntoView } from '../frame/ScrollContent';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Stack';
+import { Row } from '../Stack';
 import { Text } from '../Text';
 
-export interface FieldProps {
-  label: string;
+/** What `form.getErrorProps` returns, for a component that passes it on to a `Field`. */
+export interface FieldErrorProps {
+  error?: string;
+  ref?: Ref<FieldHandle>;
+}
+
+export interface FieldProps extends FieldErrorProps {
+  /** Omitted when the control has a label of its own, as a switch does. */
+  label?: string;
   /** Opposite the label, such as "Optional" or a count. */
   annotation?: string;
   hint?: string;
-  error?: string;
+  /** Focuses the field's text input. A field without one closes the keyboard instead. */
+  focusInput?(): void;
+  children: ReactNode;
 }
 
-export function FieldError({ message }: { message: string }) {
+function ErrorLine({ message }: { message: string }) {
   const color = useColors().tones.error.text;
-  useScreenReaderMessage(message);
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="error" size={17} color={color} />
@@ -27,28 +37,46 @@ export function FieldError({ message }: { message: string }) {
   );
 }
 
+/** An error outside a `Field`. It announces itself, whereas a form announces only its first. */
+export function FieldError({ message }: { message: string }) {
+  useScreenReaderMessage(message);
+  return <ErrorLine message={message} />;
+}
+
 /** A label above a control, and its hint or error below. */
-export function Field({ children, ...field }: FieldProps & { children: ReactNode }) {
+export function Field(props: FieldProps) {
+  const { label, annotation, hint, error, ref, focusInput = Keyboard.dismiss, children } = props;
+  const view = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      focusInput();
+      // The errors of a refused submit are laid out by the next frame.
+      requestAnimationFrame(() => scrollIntoView(view.current));
+    },
+  }));
   return (
-    <Column style={styles.field}>
-      <Row gap="sm">
-        <Text variant="bodyStrong" style={[styles.label, styles.flexible]}>
-          {field.label}
-        </Text>
-        {field.annotation ? (
-          <Text variant="caption" isSecondary>
-            {field.annotation}
+    <View ref={view} style={styles.field}>
+      {label ? (
+        <Row gap="sm">
+          <Text variant="bodyStrong" style={[styles.label, styles.flexible]}>
+            {label}
           </Text>
-        ) : null}
-      </Row>
+          {annotation ? (
+            <Text variant="caption" isSecondary>
+              {annotation}
+            </Text>
+          ) : null}
+        </Row>
+      ) : null}
       {children}
-      {field.error ? <FieldError message={field.error} /> : null}
-      {!field.error && field.hint ? (
+      {error ? <ErrorLine message={error} /> : null}
+      {!error && hint ? (
         <Text variant="caption" isSecondary>
-          {field.hint}
+          {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

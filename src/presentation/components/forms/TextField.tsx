@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { Row } from '../Stack';
@@ -7,15 +7,19 @@ import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
 import { formatLengthCounter, Input, type InputProps } from './Input';
 
-export interface TextFieldProps extends FieldProps, Omit<InputProps, 'onFocus' | 'onBlur'> {
+export interface TextFieldProps
+  extends
+    Pick<FieldProps, 'annotation' | 'hint' | 'error' | 'ref'>,
+    Omit<InputProps, 'onFocus' | 'onBlur' | 'ref'> {
   lengthLimit?: number;
   prefix?: string;
   trailing?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { annotation, hint, error, lengthLimit, prefix, trailing, ...input } = props;
+  const { annotation, hint, error, ref, lengthLimit, prefix, trailing, ...input } = props;
   const colors = useColors();
+  const textInput = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = error ? colors.tones.error.text : colors.primary;
   const border =
@@ -24,6 +28,8 @@ export function TextField(props: TextFieldProps) {
       : { borderColor: colors.fieldBorder };
   return (
     <Field
+      ref={ref}
+      focusInput={() => textInput.current?.focus()}
       label={input.label}
       annotation={formatLengthCounter(input.value, lengthLimit) ?? annotation}
       hint={hint}
@@ -33,6 +39,7 @@ export function TextField(props: TextFieldProps) {
         {prefix ? <Text isSecondary>{prefix}</Text> : null}
         <Input
           {...input}
+          ref={textInput}
           accessibilityHint={error ?? hint}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

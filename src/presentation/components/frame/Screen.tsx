@@ -18,7 +18,7 @@ export interface ScreenProps {
   isSurface?: boolean;
 }
 
-const BottomClearanceContext = createContext(0);
+const BottomClearanceContext = createContext<number>(SPACING.lg);
 
 /** The bottom padding that keeps scrolling content clear of the home bar and a floating button. */
 export function useBottomClearance(): number {

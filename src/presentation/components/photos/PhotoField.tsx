@@ -6,7 +6,7 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useColors } from '../../hooks/useTheme';
 import { useServices } from '../../providers/contexts';
 import { Badge } from '../Badge';
-import { Field } from '../forms/Field';
+import { Field, type FieldErrorProps } from '../forms/Field';
 import { Icon, type IconName } from '../Icon';
 import { Notice } from '../Notice';
 import { Row } from '../Stack';
@@ -26,16 +26,15 @@ const DENIED_MESSAGES: Record<PhotoSource, string> = {
   library: "Towerhall isn't allowed to see your photos. You can allow it in Settings.",
 };
 
-interface PhotoFieldProps {
+interface PhotoFieldProps extends FieldErrorProps {
   uris: string[];
   maxCount: number;
   onChange(uris: string[]): void;
-  error?: string;
   /** The first photo is the cover, and tapping another moves it first. */
   hasCover?: boolean;
 }
 
-export function PhotoField({ uris, maxCount, onChange, error, hasCover }: PhotoFieldProps) {
+export function PhotoField({ uris, maxCount, onChange, hasCover, ...field }: PhotoFieldProps) {
   const colors = useColors();
   const { photos, device } = useServices();
   const picker = usePhotoPicker(pickedUris => onChange([...uris, ...pickedUris]));
@@ -49,10 +48,10 @@ export function PhotoField({ uris, maxCount, onChange, error, hasCover }: PhotoF
 
   return (
     <Field
+      {...field}
       label="Photos"
       annotation={`${uris.length} of ${maxCount}`}
       hint={canChooseCover ? 'Tap a photo to make it the cover.' : undefined}
-      error={error}
     >
       <Row gap="sm" isWrapping>
         {uris.map((uri, index) => (

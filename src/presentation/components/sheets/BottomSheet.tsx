@@ -1,16 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { TRANSITION_DURATION_MS, useTransition } from '../../hooks/useTransition';
+import { ScrollContent } from '../frame/ScrollContent';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -77,13 +71,9 @@ export function BottomSheet({ isOpen, onRequestClose, onClosed, ...props }: Bott
               onPress={onRequestClose}
             />
           </Row>
-          <ScrollView
-            key={props.contentKey}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollContent key={props.contentKey} topPadding={SPACING.xs}>
             {props.children}
-          </ScrollView>
+          </ScrollContent>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -97,5 +87,4 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { paddingTop: SPACING.md, paddingLeft: GUTTER, paddingRight: SPACING.sm },
   title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
-  content: { gap: SPACING.lg, padding: GUTTER, paddingTop: SPACING.xs },
 });
