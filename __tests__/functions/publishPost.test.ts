@@ -112,6 +112,23 @@ describe('mentions', () => {
     expect(post.mentions).toEqual([{ userId, start: 6, end: 19 }]);
   });
 
+  it.each([
+    ['李明', '谢谢@李明帮忙'],
+    ['田中 花子', '＠田中　花子さん、ありがとう'],
+    ['김민수', '@김민수님 감사합니다'],
+    ['Sam Ortiz', '@Sam Ortiz你好'],
+  ])('resolves %s with no space after the name in %j', async (displayName, unspacedText) => {
+    const { userId } = await seedResident(complex, { displayName });
+
+    expect((await publishPost({ text: unspacedText })).mentionUserIds).toEqual([userId]);
+  });
+
+  it('finds no mention in a longer Latin word', async () => {
+    await seedSam({ displayName: 'Sam' });
+
+    expect((await publishPost({ text: '@Samantha' })).mentions).toEqual([]);
+  });
+
   it('prefers the longest typed name', async () => {
     await seedSam({ displayName: 'Sam' });
     const sam = await seedSam();

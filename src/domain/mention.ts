@@ -2,6 +2,9 @@ import { FORMER_RESIDENT_NAME } from './resident';
 
 export const MAX_MENTION_COUNT = 10;
 
+/** Japanese keyboards type the full-width sign. */
+export const MENTION_SIGN_PATTERN = /[@＠]/;
+
 /** `start` and `end` are UTF-16 offsets that cover "@Name". `end` is exclusive. */
 export interface Mention {
   userId: string;
@@ -34,7 +37,8 @@ export function selectValidMentions({ text, mentions }: MentionText): Mention[] 
   for (const mention of [...mentions].sort((first, second) => first.start - second.start)) {
     const { start, end } = mention;
     const minStart = validMentions.at(-1)?.end ?? 0;
-    if (start >= minStart && end > start + 1 && end <= text.length && text[start] === '@') {
+    const isInBounds = start >= minStart && end > start + 1 && end <= text.length;
+    if (isInBounds && MENTION_SIGN_PATTERN.test(text.charAt(start))) {
       validMentions.push(mention);
     }
   }

@@ -1,9 +1,9 @@
 import { ACCOUNT_LIMITS } from './account';
-import { shiftMention, type Mention, type MentionText } from './mention';
+import { MENTION_SIGN_PATTERN, shiftMention, type Mention, type MentionText } from './mention';
 
 // An "@" after one of these belongs to an e-mail address.
 const ADDRESS_CHARACTER_PATTERN = /[\w\u00c0-\u024f]/;
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
+const NAME_START_PATTERN = new RegExp(`${MENTION_SIGN_PATTERN.source}(?!\\s)`, 'g');
 
 export interface TextRange {
   start: number;
@@ -21,31 +21,17 @@ export interface EditResult extends MentionText {
 
 /** Returns the index of each "@" that starts a name and lies outside every mention. */
 export function findTypedMentionIndexes({ text, mentions }: MentionText): number[] {
-  return Array.from(text.matchAll(/@(?!\s)/g), match => match.index).filter(
+  return Array.from(text.matchAll(NAME_START_PATTERN), match => match.index).filter(
     index =>
       !ADDRESS_CHARACTER_PATTERN.test(text.charAt(index - 1)) &&
       !mentions.some(({ start, end }) => start <= index && index < end),
   );
 }
 
-/** Returns the texts after the "@" at `atIndex` that end with a whole word, longest first. */
-export function listCandidateNames(text: string, atIndex: number): string[] {
-  const [line = ''] = text.slice(atIndex + 1).split(/[\n@]/);
-  const names: string[] = [];
-  let name = '';
-  for (const character of line.slice(0, ACCOUNT_LIMITS.maxNameLength)) {
-    name += character;
-    if (character.trim() !== '' && !WORD_CHARACTER_PATTERN.test(line.charAt(name.length))) {
-      names.unshift(name);
-    }
-  }
-  return names;
-}
-
 export function findMentionQuery(content: MentionText, cursorIndex: number): MentionQuery | null {
   const text = content.text.slice(0, cursorIndex);
-  const start = text.lastIndexOf('@');
-  const name = text.slice(start + 1);
+  const name = text.split(MENTION_SIGN_PATTERN).at(-1) ?? '';
+  const start = text.length - name.length - 1;
   const isName = name.length <= ACCOUNT_LIMITS.maxNameLength && !name.includes('\n');
   return isName && findTypedMentionIndexes({ ...content, text }).includes(start)
     ? { start, end: text.length, name }

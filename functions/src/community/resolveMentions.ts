@@ -6,12 +6,13 @@ import {
   type Mention,
   type MentionText,
 } from '../../../src/domain/mention';
-import { findTypedMentionIndexes, listCandidateNames } from '../../../src/domain/mentionInput';
+import { findTypedMentionIndexes } from '../../../src/domain/mentionInput';
 import type { Post, Reply } from '../../../src/domain/post';
 import { foldName } from '../../../src/domain/resident';
 import type { ServerContext } from '../core/context';
 import { readRow } from '../core/documents';
 import { findAudienceIds } from '../notifications/recipients';
+import { listCandidateNames } from './candidateNames';
 
 /** Bounds the queries for a text that is full of "@". */
 const MAX_NAME_LOOKUP_COUNT = 20;
@@ -62,8 +63,9 @@ export async function resolveMentions(
   const memberIds = await findAudienceIds(context, complexId, {
     userIds: getMentionUserIds(candidates),
   });
-  const ofMembers = candidates.filter(({ userId }) => memberIds.includes(userId));
-  const mentions = selectValidMentions({ text, mentions: ofMembers }).slice(0, MAX_MENTION_COUNT);
+  const memberMentions = candidates.filter(({ userId }) => memberIds.includes(userId));
+  const validMentions = selectValidMentions({ text, mentions: memberMentions });
+  const mentions = validMentions.slice(0, MAX_MENTION_COUNT);
   return { mentions, mentionUserIds: getMentionUserIds(mentions) };
 }
 
