@@ -5,6 +5,7 @@ import type { PreviewPhone } from '../automation/previewPhone';
 import { connectToEmulators } from '../emulatorServer';
 import { writeDemoDocument } from '../seed/demoContext';
 import { TEST_LOGINS } from '../testLogins';
+import { holdQueries } from './holdQueries';
 import type { Scene } from './scene';
 
 const UNUSUAL_TEXT = `<b>hi</b> 👋🏽 مرحبا بالجيران\n${'Sooo'.padEnd(300, 'o')}`;
@@ -24,11 +25,6 @@ async function exhaustDailyLimit(context: ServerContext, userId: string): Promis
 async function openFeed(phone: PreviewPhone): Promise<void> {
   await phone.press('Community', 'tab');
   await phone.waitForText('Daniel Okafor');
-}
-
-/** Leaves each new query unanswered, so that its list loads and then fails. */
-async function holdQueries(phone: PreviewPhone): Promise<void> {
-  await phone.page.route('**/Listen/channel**', () => {});
 }
 
 export const communityScenes: Scene[] = [

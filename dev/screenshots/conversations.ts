@@ -1,5 +1,6 @@
 import type { PreviewPhone } from '../automation/previewPhone';
 import { TEST_LOGINS } from '../testLogins';
+import { holdQueries } from './holdQueries';
 import type { Scene } from './scene';
 
 async function sendMessage(phone: PreviewPhone, text: string): Promise<void> {
@@ -99,6 +100,28 @@ export const conversationScenes: Scene[] = [
       await phone.press('Message seller');
       await phone.waitForText('Say hello');
       await capture('empty-thread');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await holdQueries(phone, 'conversations');
+      await phone.press(/^Conversations/);
+      await capture('list-loading');
+      await phone.getControl('Try again').waitFor();
+      await capture('list-error');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      await holdQueries(phone, 'messages');
+      await phone.press(/^Conversations/);
+      await phone.waitForText(/Reserved · /);
+      await phone.press(/Daniel Okafor.*bike/);
+      await capture('thread-loading');
+      await phone.getControl('Try again').waitFor();
+      await capture('thread-error');
     },
   },
 ];

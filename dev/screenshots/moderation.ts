@@ -1,10 +1,16 @@
 import type { PreviewPhone } from '../automation/previewPhone';
 import { TEST_LOGINS } from '../testLogins';
+import { holdQueries } from './holdQueries';
 import type { Scene } from './scene';
 
 async function openBlockedNeighbors(phone: PreviewPhone): Promise<void> {
   await phone.press('Profile');
   await phone.press('Blocked neighbors');
+}
+
+async function openQueue(phone: PreviewPhone): Promise<void> {
+  await phone.press(/^Management/);
+  await phone.press(/^Reports/, 'radio');
 }
 
 export const moderationScenes: Scene[] = [
@@ -40,13 +46,25 @@ export const moderationScenes: Scene[] = [
   {
     email: TEST_LOGINS.manager.email,
     run: async (phone, capture) => {
-      await phone.press(/^Management/);
-      await phone.press(/^Reports/, 'radio');
+      await holdQueries(phone, 'reports');
+      await openQueue(phone);
+      await capture('queue-loading');
+      await phone.getControl('Try again').waitFor();
+      await capture('queue-error');
+    },
+  },
+  {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      await openQueue(phone);
       await phone.waitForText('Priya Nair');
       await capture('queue');
       await phone.press('Open the reported post');
       await phone.waitForText('Under review');
       await capture('under-review');
+      await phone.press("Options for Sam Ortiz's post");
+      await capture('under-review-menu');
+      await phone.press('Close sheet');
       await phone.press('Back');
       await phone.press(/^Hide Maximiliana/);
       await capture('hide-confirmation');
