@@ -163,8 +163,8 @@ describe('a thread', () => {
 
     app.device.network.setConnected(false);
     await app.findByText(OFFLINE_MESSAGE);
-    await app.press('Send');
 
+    expect(app.getByRole('button', { name: 'Send' })).toBeDisabled();
     expect(app.getByDisplayValue('From the elevator')).toBeOnTheScreen();
   });
 

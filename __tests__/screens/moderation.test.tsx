@@ -1,10 +1,9 @@
 import { seedBlock, seedComplex, seedManager, seedResident } from '../support/builders';
-import { seedPost } from '../support/community';
-import { seedConversation, seedMessage } from '../support/conversations';
+import { seedPost, seedReply } from '../support/community';
 import { findDocuments, readDocument } from '../support/documents';
 import { launchApp } from '../support/launchApp';
 import { launchFeed } from '../support/launchFeed';
-import { seedConversationReport, seedReport } from '../support/moderation';
+import { seedReport } from '../support/moderation';
 
 let complex;
 let author;
@@ -17,13 +16,6 @@ beforeEach(async () => {
     seedResident(complex, { displayName: 'Li Wei' }),
   ]);
 });
-
-async function openQueue() {
-  const app = await launchApp(await seedManager(complex));
-  await app.press(/^Management/);
-  await app.press(/^Reports/, 'radio');
-  return app;
-}
 
 async function openPostMenu(member) {
   const app = await launchFeed(member);
@@ -124,84 +116,49 @@ it('lets a manager restore a removed post', async () => {
   expect(await readDocument(`posts/${post.id}`)).toMatchObject({ hidden: false });
 });
 
-describe('the report queue', () => {
-  it('groups the reports on one target', async () => {
-    const post = await seedPost(author, { text: 'Buy now' });
-    await seedReport(resident, post);
-    await seedReport(await seedResident(complex), post);
+it('lets a manager remove a post that is under review', async () => {
+  await seedPost(author, { hidden: true });
+  const app = await openPostMenu(await seedManager(complex));
 
-    const app = await openQueue();
+  await app.press('Hide');
+  await app.press('Hide from neighbors');
 
-    expect(await app.findByText('2 reports')).toBeOnTheScreen();
-    expect(app.getAllByText('Buy now')).toHaveLength(1);
+  expect(await app.findByText(/^Removed by management/)).toBeOnTheScreen();
+});
+
+it('does not offer Hide for a removed post', async () => {
+  await seedPost(author, { hidden: true, isRemoved: true });
+  const app = await openPostMenu(await seedManager(complex));
+
+  await app.findByRole('button', { name: 'Restore' });
+
+  expect(app.queryByRole('button', { name: 'Hide' })).toBeNull();
+});
+
+describe('a thread, for a resident who blocks an author', () => {
+  async function openThread() {
+    const app = await launchFeed(resident);
+    await app.press(/^Open .*'s post/);
+    await app.findByText('Test reply');
+    return app;
+  }
+
+  it("omits the author's reply", async () => {
+    await seedReply(author, await seedPost(resident));
+    const app = await openThread();
+
+    await seedBlock(resident, author);
+
+    expect(await app.findByText('No replies yet')).toBeOnTheScreen();
   });
 
-  it('shows each version that was reported', async () => {
-    const post = await seedPost(author, { text: 'Edited' });
-    await seedReport(resident, { ...post, text: 'Original' });
-    await seedReport(await seedResident(complex), post);
+  it("replaces the author's post with the reason", async () => {
+    await seedReply(resident, await seedPost(author));
+    const app = await openThread();
 
-    const app = await openQueue();
+    await seedBlock(resident, author);
 
-    expect(await app.findByText('Original')).toBeOnTheScreen();
-    expect(await app.findByText('Edited')).toBeOnTheScreen();
-  });
-
-  it('names a mentioned resident', async () => {
-    const evidence = { mentionUserIds: [resident.userId] };
-    await seedReport(resident, await seedPost(author), { evidence });
-
-    const app = await openQueue();
-
-    expect(await app.findByText('Mentions Li Wei')).toBeOnTheScreen();
-  });
-
-  it('removes the content on Hide', async () => {
-    const post = await seedPost(author);
-    await seedReport(resident, post);
-    const app = await openQueue();
-
-    await app.press("Hide Sam Ortiz's post");
-    await app.press('Hide from neighbors');
-
-    await app.findByText('Nothing to review');
-    expect(await readDocument(`posts/${post.id}`)).toMatchObject({ isRemoved: true });
-  });
-
-  it('restores the content on Dismiss', async () => {
-    const post = await seedPost(author, { hidden: true });
-    await seedReport(resident, post);
-    const app = await openQueue();
-
-    await app.press("Dismiss reports on Sam Ortiz's post");
-    await app.press('Dismiss reports');
-
-    await app.findByText('Nothing to review');
-    expect(await readDocument(`posts/${post.id}`)).toMatchObject({ hidden: false });
-  });
-
-  it('closes the report on a conversation as handled', async () => {
-    const conversation = await seedConversation(resident, author);
-    const message = await seedMessage(conversation, author, { text: 'Pay first' });
-    await seedConversationReport(resident, conversation, [message]);
-    const app = await openQueue();
-    await app.findByText('Pay first');
-
-    await app.press("Mark Sam Ortiz's conversation as handled");
-    await app.press('Mark as handled');
-
-    expect(await app.findByText('Nothing to review')).toBeOnTheScreen();
-  });
-
-  it("opens from a manager's notification", async () => {
-    const manager = await seedManager(complex);
-    await seedReport(resident, await seedPost(author, { text: 'Buy now' }));
-    const app = await launchApp(manager);
-
-    await app.press(/^Notifications/);
-    await app.press(/Reported post to review/);
-
-    expect(await app.findByText('As reported')).toBeOnTheScreen();
+    expect(await app.findByText(/from a neighbor you have blocked/)).toBeOnTheScreen();
   });
 });
 

@@ -227,7 +227,8 @@ describe('outbox, for any sequence of actions and faults', () => {
 
   it('never leaves a pending message without a request in its conversation', () =>
     assertAfterSteps(({ outbox, requests }) => {
-      const pendingEntries = outbox.store.getState().entries.filter(e => e.status === 'pending');
+      const { entries } = outbox.store.getState();
+      const pendingEntries = entries.filter(entry => entry.status === 'pending');
       const activeIds = requests.map(request => request.message.conversationId);
 
       expect(pendingEntries.filter(entry => !activeIds.includes(entry.conversationId))).toEqual([]);

@@ -42,6 +42,10 @@ export type Post = InferType<typeof postSchema>;
 export const replySchema = defineDocument({ ...contentFields, postId: field.text });
 export type Reply = InferType<typeof replySchema>;
 
+export function getContentType(content: Post | Reply): 'post' | 'reply' {
+  return 'postId' in content ? 'reply' : 'post';
+}
+
 function defineTextInput(emptyMessage: string, maxLength: number) {
   return object({
     text: defineRequiredText(emptyMessage, maxLength),

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Post, Reply } from '../../../domain/post';
+import { getContentType, type Post, type Reply } from '../../../domain/post';
 import { joinDetails } from '../../../domain/text';
 import { formatAge } from '../../../domain/time';
 import { IconButton } from '../../components/IconButton';
@@ -10,7 +10,9 @@ import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { getContentType, useContentMenu } from './useContentMenu';
+import { useMemberSession } from '../../providers/contexts';
+import { useSheet } from '../../providers/SheetProvider';
+import { ContentMenu } from './ContentMenu';
 import { useOpenResidentCard } from './useOpenResidentCard';
 
 interface BylineProps {
@@ -24,9 +26,16 @@ export function Byline({ content, avatarSize, onDeleted }: BylineProps) {
   const colors = useColors();
   const { status, displayName, towerName, role } = useResident(content.authorId);
   const openResidentCard = useOpenResidentCard();
-  const openMenu = useContentMenu(content, onDeleted);
+  const { openSheet } = useSheet();
+  const isOwn = useMemberSession().member.userId === content.authorId;
+  const type = getContentType(content);
   const age = formatAge(content.createdAt, useTimeContext());
   const detail = joinDetails(age, content.editedAt !== null && 'Edited');
+
+  function openMenu(): void {
+    const title = isOwn ? `Your ${type}` : `${displayName}'s ${type}`;
+    openSheet(title, <ContentMenu content={content} onDeleted={onDeleted} />);
+  }
 
   return (
     <Row justify="space-between">
@@ -41,7 +50,7 @@ export function Byline({ content, avatarSize, onDeleted }: BylineProps) {
       <View style={styles.menu}>
         <IconButton
           icon="more-horiz"
-          label={`Options for ${displayName}'s ${getContentType(content)}`}
+          label={`Options for ${displayName}'s ${type}`}
           color={colors.secondaryText}
           onPress={openMenu}
         />

@@ -4,6 +4,7 @@ import { CATEGORY_LABELS, type Category } from '../../../domain/category';
 import { ChipBar, ChipOptions, type Option } from '../../components/Chips';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { CATEGORY_APPEARANCE } from '../../constants/categories';
+import { useLiveList } from '../../hooks/useLiveList';
 import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
 import { CATEGORY_OPTIONS } from './categoryOptions';
@@ -38,7 +39,7 @@ function getEmptyState(category: Category | null): EmptyStateProps {
 export function CommunityScreen() {
   const { navigate } = useNavigation();
   const [category, setCategory] = useState<Category | null>(null);
-  const list = useUnblockedList(useMemberServices().community.watchPosts(category));
+  const list = useUnblockedList(useLiveList(useMemberServices().community.watchPosts(category)));
   const openComposer = () => navigate('NewPost', { category: category ?? 'general' });
   useMutedPostBanners(category);
 

@@ -1,4 +1,5 @@
 import { DocumentFallback } from '../../components/states/DocumentFallback';
+import { useMember } from '../../hooks/useAccount';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useViewedTarget } from '../../hooks/useViewedTarget';
 import { useRouteParams } from '../../navigation/types';
@@ -10,6 +11,7 @@ export function PostDetailScreen() {
   const { postId } = useRouteParams<'PostDetail'>();
   const document = useLiveDocument(useMemberServices().community.watchPost(postId));
   const blockedIds = useBlockedIds();
+  const { isManager } = useMember();
   useViewedTarget(postId);
 
   if (!document.row) {
@@ -21,7 +23,8 @@ export function PostDetailScreen() {
       />
     );
   }
-  if (blockedIds.has(document.row.authorId)) {
+  // A manager reviews a reported post here, whoever wrote it.
+  if (!isManager && blockedIds.has(document.row.authorId)) {
     return (
       <DocumentFallback
         title="Post"

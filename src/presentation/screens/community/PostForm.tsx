@@ -39,6 +39,7 @@ export function PostForm({ title, submitLabel, form }: PostFormProps) {
         </ChipGroup>
       </Field>
       <PhotoField
+        {...form.getErrorProps('photoUris')}
         uris={form.values.photoUris}
         maxCount={POST_LIMITS.maxImageCount}
         onChange={uris => form.setValue('photoUris', uris)}

@@ -1,9 +1,6 @@
 import type { MentionText } from '../../../domain/mention';
 import { POST_LIMITS, replyInputSchema } from '../../../domain/post';
 import { ComposerBar } from '../../components/forms/ComposerBar';
-import { Notice } from '../../components/Notice';
-import { OFFLINE_MESSAGE } from '../../errorMessages';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useMemberServices } from '../../providers/contexts';
 import { useMentionInput } from './mentions/useMentionInput';
@@ -17,7 +14,6 @@ interface ReplyComposerProps {
 
 export function ReplyComposer({ postId, onSent }: ReplyComposerProps) {
   const { community } = useMemberServices();
-  const isOffline = useIsOffline();
   const form = useForm<MentionText, MentionText>({
     draftKey: `thread:${postId}`,
     initialValues: INITIAL_VALUES,
@@ -29,19 +25,16 @@ export function ReplyComposer({ postId, onSent }: ReplyComposerProps) {
     },
   });
   const { inputProps, suggestions } = useMentionInput(form);
-  const fieldProps = form.getFieldProps('text');
-  const failure = form.submitError === OFFLINE_MESSAGE ? null : form.submitError;
 
   return (
     <>
       {suggestions}
-      {isOffline && <Notice tone="warning" icon="cloud-off" message={OFFLINE_MESSAGE} />}
       <ComposerBar
-        {...fieldProps}
+        {...form.getFieldProps('text')}
         {...inputProps}
         label="Write a reply"
         lengthLimit={POST_LIMITS.maxReplyLength}
-        error={fieldProps.error ?? failure}
+        submitError={form.submitError}
         isSending={form.isSubmitting}
         onSend={form.submitForm}
       />

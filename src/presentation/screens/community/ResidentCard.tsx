@@ -16,7 +16,7 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useMemberSession } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
-import { useModerationActions } from '../moderation/useModerationActions';
+import { useBlockAction } from '../moderation/useBlockAction';
 
 function PhoneRow({ phone }: { phone: string | null }) {
   const { countryCode } = useComplex();
@@ -37,7 +37,7 @@ function PhoneRow({ phone }: { phone: string | null }) {
 
 function ProfileDetails({ profile }: { profile: ResidentProfile }) {
   const { closeSheet } = useSheet();
-  const { getBlockAction } = useModerationActions();
+  const getBlockAction = useBlockAction();
   const towerName = useTowerName()(profile.towerId);
   const isOwn = useMember().userId === profile.id;
   const isManager = profile.role === 'manager';

@@ -14,6 +14,8 @@ import { Column, Row } from '../../components/Stack';
 import { LiveList } from '../../components/states/LiveList';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import { useMember } from '../../hooks/useAccount';
+import { useLiveList } from '../../hooks/useLiveList';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useMemberServices } from '../../providers/contexts';
@@ -26,12 +28,20 @@ import { ReplyComposer } from './ReplyComposer';
 import { useUnblockedList } from './useUnblockedList';
 
 function ThreadHeader({ post, replyCount }: { post: Post; replyCount: number }) {
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const postedAt = formatDateTime(post.createdAt, useTimeContext());
+
+  function leaveThread(): void {
+    // The member may have left the screen during the deletion.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Column gap="lg">
       <Card style={styles.post}>
-        <Byline content={post} onDeleted={goBack} />
+        <Byline content={post} onDeleted={leaveThread} />
         <HiddenNotice content={post} />
         <ContentText content={post} selectable />
         <PhotoGrid uris={post.imageUrls} />
@@ -48,7 +58,10 @@ function ThreadHeader({ post, replyCount }: { post: Post; replyCount: number }) 
 }
 
 export function Thread({ post }: { post: Post }) {
-  const list = useUnblockedList(useMemberServices().community.watchReplies(post.id));
+  const allReplies = useLiveList(useMemberServices().community.watchReplies(post.id));
+  const unblockedReplies = useUnblockedList(allReplies);
+  // A manager reviews a reported reply here, whoever wrote it.
+  const list = useMember().isManager ? allReplies : unblockedReplies;
   const { rows, hasMore, loadMore } = list;
   const listRef = useRef<FlashListRef<Reply>>(null);
   const isReduced = useReducedMotion();

@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
-import type { ListSource } from '../../../domain/interfaces/LiveSource';
 import type { Post, Reply } from '../../../domain/post';
-import { useLiveList, type LiveListResult } from '../../hooks/useLiveList';
+import type { LiveListResult } from '../../hooks/useLiveList';
 import { useBlockedIds } from '../moderation/useBlockedIds';
 
-/** A live list without the rows of blocked neighbors. */
+/** Returns `list` without the rows of blocked neighbors. */
 export function useUnblockedList<Row extends Post | Reply>(
-  source: ListSource<Row>,
+  list: LiveListResult<Row>,
 ): LiveListResult<Row> {
-  const list = useLiveList(source);
   const blockedIds = useBlockedIds();
   const rows = useMemo(
     () => list.rows.filter(row => !blockedIds.has(row.authorId)),

@@ -13,8 +13,8 @@ import { useViewedTarget } from '../../hooks/useViewedTarget';
 import { useRouteParams } from '../../navigation/types';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
+import { useBlockAction } from '../moderation/useBlockAction';
 import { useBlockedIds } from '../moderation/useBlockedIds';
-import { useModerationActions } from '../moderation/useModerationActions';
 import { MessageComposer } from './MessageComposer';
 import { SubjectBar } from './SubjectBar';
 import { Thread } from './Thread';
@@ -27,7 +27,7 @@ interface ParticipantProps {
 function ThreadHeader({ conversationId, otherUserId }: ParticipantProps) {
   const { navigate } = useNavigation();
   const { showActions } = useSheet();
-  const { getBlockAction } = useModerationActions();
+  const getBlockAction = useBlockAction();
   const { status, displayName, towerName, role } = useResident(otherUserId);
 
   function showOptions(): void {
@@ -51,7 +51,7 @@ function ThreadHeader({ conversationId, otherUserId }: ParticipantProps) {
 }
 
 function ThreadFooter({ conversationId, otherUserId }: ParticipantProps) {
-  const { getBlockAction } = useModerationActions();
+  const getBlockAction = useBlockAction();
   const isBlocked = useBlockedIds().has(otherUserId);
   const { status } = useResident(otherUserId);
   if (status === 'former') {

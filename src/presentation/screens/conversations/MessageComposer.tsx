@@ -2,17 +2,10 @@ import { useRef, useState } from 'react';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/conversation';
 import { createId } from '../../../domain/ids';
 import { ComposerBar } from '../../components/forms/ComposerBar';
-import { OFFLINE_MESSAGE } from '../../errorMessages';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useDraft } from '../../hooks/useDraft';
 import { useMemberSession, useServices } from '../../providers/contexts';
 
-function findSendError(text: string, isOffline: boolean): string | null {
-  if (text.trim().length > MAX_MESSAGE_LENGTH) {
-    return `Use ${MAX_MESSAGE_LENGTH} characters or fewer.`;
-  }
-  return isOffline ? OFFLINE_MESSAGE : null;
-}
+const LENGTH_ERROR = `Use ${MAX_MESSAGE_LENGTH} characters or fewer.`;
 
 export function MessageComposer({ conversationId }: { conversationId: string }) {
   const { outbox } = useMemberSession();
@@ -21,7 +14,6 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
   const [text, setText] = useState(draft.restoredValues?.text ?? '');
   // A second tap can arrive before the emptied input has rendered.
   const latestText = useRef(text);
-  const error = findSendError(text, useIsOffline());
 
   function changeText(nextText: string): void {
     latestText.current = nextText;
@@ -31,7 +23,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
 
   function sendMessage(): void {
     const trimmedText = latestText.current.trim();
-    if (trimmedText === '' || error) {
+    if (trimmedText === '' || trimmedText.length > MAX_MESSAGE_LENGTH) {
       return;
     }
     const message = { id: createId(), conversationId, text: trimmedText, queuedAt: clock.getNow() };
@@ -44,7 +36,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
       label="Message"
       value={text}
       lengthLimit={MAX_MESSAGE_LENGTH}
-      error={error}
+      error={text.trim().length > MAX_MESSAGE_LENGTH ? LENGTH_ERROR : null}
       onChangeText={changeText}
       onSend={sendMessage}
     />

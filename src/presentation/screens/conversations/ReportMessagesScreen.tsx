@@ -13,7 +13,7 @@ import { GUTTER, SPACING } from '../../constants/layout';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useRouteParams } from '../../navigation/types';
 import { useMemberServices } from '../../providers/contexts';
-import { useModerationActions } from '../moderation/useModerationActions';
+import { useOpenReportForm } from '../moderation/useOpenReportForm';
 import { MessageList } from './MessageList';
 import { SelectableMessage } from './SelectableMessage';
 
@@ -22,7 +22,7 @@ const { maxMessageCount } = REPORT_LIMITS;
 export function ReportMessagesScreen() {
   const { conversationId } = useRouteParams<'ReportMessages'>();
   const { goBack } = useNavigation();
-  const { reportConversation } = useModerationActions();
+  const openReportForm = useOpenReportForm();
   const list = useLiveList(useMemberServices().conversations.watchMessages(conversationId));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggleMessage = useCallback((id: string) => setSelectedIds(ids => toggleItem(ids, id)), []);
@@ -31,7 +31,11 @@ export function ReportMessagesScreen() {
 
   function continueReport(): void {
     goBack();
-    reportConversation(conversationId, selectedIds);
+    openReportForm({
+      targetType: 'conversation',
+      targetId: conversationId,
+      messageIds: selectedIds,
+    });
   }
 
   const footer = (

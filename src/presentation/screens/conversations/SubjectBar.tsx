@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../../domain/conversation';
 import { joinDetails } from '../../../domain/text';
@@ -10,20 +9,20 @@ import { Touchable } from '../../components/Touchable';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { SubjectThumbnail } from './SubjectThumbnail';
+import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 import { useSubjectSummary } from './useSubjectSummary';
 
 export function SubjectBar({ conversation }: { conversation: Conversation }) {
-  const { navigate } = useNavigation();
+  const openLinkedScreen = useOpenLinkedScreen();
   const colors = useColors();
   const subject = useSubjectSummary(conversation);
   const { title, detail, badge, isAvailable } = subject;
 
   function openSubject(): void {
-    // `pop` returns to the subject's screen if the thread was opened from it.
     if (conversation.subjectType === 'listing') {
-      navigate('ListingDetail', { listingId: conversation.subjectId }, { pop: true });
+      openLinkedScreen('ListingDetail', { listingId: conversation.subjectId });
     } else {
-      navigate('LostFoundDetail', { itemId: conversation.subjectId }, { pop: true });
+      openLinkedScreen('LostFoundDetail', { itemId: conversation.subjectId });
     }
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ConversationSubject } from '../../../domain/conversation';
 import { useRequest } from '../../hooks/useRequest';
 import { useMemberServices } from '../../providers/contexts';
+import { useOpenLinkedScreen } from './useOpenLinkedScreen';
 
 interface ConversationOpener {
   /** Opens the member's thread with the subject's owner, and creates it the first time. */
@@ -11,6 +12,7 @@ interface ConversationOpener {
 
 export function useOpenConversation(): ConversationOpener {
   const navigation = useNavigation();
+  const openLinkedScreen = useOpenLinkedScreen();
   const { conversations } = useMemberServices();
   const { runRequest, isRunning } = useRequest();
 
@@ -19,8 +21,7 @@ export function useOpenConversation(): ConversationOpener {
       const conversationId = await conversations.ensureConversation(subject);
       // The member may have left the screen during the request.
       if (navigation.isFocused()) {
-        // Returns to the thread if the subject was opened from it.
-        navigation.navigate('Conversation', { conversationId }, { pop: true });
+        openLinkedScreen('Conversation', { conversationId });
       }
     });
   }

@@ -45,7 +45,7 @@ export function ReportForm({ target }: { target: ReportTarget }) {
   return (
     <>
       <Text isSecondary>{describeDisclosure(target)}</Text>
-      <Field label="What's wrong?" error={form.getError('reason')}>
+      <Field label="What's wrong?" {...form.getErrorProps('reason')}>
         <ChipGroup>
           <ChipOptions
             options={REASON_OPTIONS}

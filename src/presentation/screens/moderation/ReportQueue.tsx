@@ -19,7 +19,7 @@ export function ReportQueue() {
         title: 'Nothing to review',
         message: 'Whatever residents report will appear here.',
       }}
-      renderRow={group => <ReportCard key={group.id} group={group} />}
+      renderRow={group => <ReportCard group={group} />}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { SheetAction } from '../../components/sheets/ActionList';
 import { useToast } from '../../hooks/useToast';
 import { useMemberSession } from '../../providers/contexts';
@@ -12,40 +11,38 @@ export function useBlockAction(): (userId: string) => SheetAction {
   const showToast = useToast();
   const blockedIds = useBlockedIds();
 
-  return useCallback(
-    userId => {
-      const getName = () => residents.getState().profiles[userId]?.displayName ?? 'this neighbor';
+  function getName(userId: string): string {
+    return residents.getState().profiles[userId]?.displayName ?? 'this neighbor';
+  }
 
-      function confirmBlock(): void {
-        confirmAction({
-          title: `Block ${getName()}?`,
-          message:
-            "You won't see their posts, replies or items, and they can't message you. We won't notify them. You can undo this in your profile.",
-          confirmLabel: 'Block neighbor',
-          isDestructive: true,
-          onConfirm: async () => {
-            await services.blocks.blockNeighbor(userId);
-            showToast('Neighbor blocked');
-          },
-        });
-      }
+  function confirmBlock(userId: string): void {
+    confirmAction({
+      title: `Block ${getName(userId)}?`,
+      message:
+        "You won't see their posts, replies or items, and they can't message you. We won't notify them. You can undo this in your profile.",
+      confirmLabel: 'Block neighbor',
+      isDestructive: true,
+      onConfirm: async () => {
+        await services.blocks.blockNeighbor(userId);
+        showToast('Neighbor blocked');
+      },
+    });
+  }
 
-      function confirmUnblock(): void {
-        confirmAction({
-          title: `Unblock ${getName()}?`,
-          message: "You'll see what they share again, and they can message you.",
-          confirmLabel: 'Unblock neighbor',
-          onConfirm: async () => {
-            await services.blocks.unblockNeighbor(userId);
-            showToast('Neighbor unblocked');
-          },
-        });
-      }
+  function confirmUnblock(userId: string): void {
+    confirmAction({
+      title: `Unblock ${getName(userId)}?`,
+      message: "You'll see what they share again, and they can message you.",
+      confirmLabel: 'Unblock neighbor',
+      onConfirm: async () => {
+        await services.blocks.unblockNeighbor(userId);
+        showToast('Neighbor unblocked');
+      },
+    });
+  }
 
-      return blockedIds.has(userId)
-        ? { label: 'Unblock', icon: 'undo', onPress: confirmUnblock }
-        : { label: 'Block', icon: 'block', isDestructive: true, onPress: confirmBlock };
-    },
-    [services, residents, confirmAction, showToast, blockedIds],
-  );
+  return userId =>
+    blockedIds.has(userId)
+      ? { label: 'Unblock', icon: 'undo', onPress: () => confirmUnblock(userId) }
+      : { label: 'Block', icon: 'block', isDestructive: true, onPress: () => confirmBlock(userId) };
 }

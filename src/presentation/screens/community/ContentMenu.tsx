@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { isEditable, type Post, type Reply } from '../../../domain/post';
-import type { SheetAction } from '../../components/sheets/ActionList';
+import { getContentType, isEditable, type Post, type Reply } from '../../../domain/post';
+import { ActionList, type SheetAction } from '../../components/sheets/ActionList';
 import { useMember } from '../../hooks/useAccount';
-import { useResident } from '../../hooks/useResident';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices, useServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
@@ -16,19 +15,19 @@ const TEXTS = {
   reply: { deletedMessage: 'Reply deleted', deletionWarning: "This can't be undone." },
 };
 
-export function getContentType(content: Post | Reply): 'post' | 'reply' {
-  return 'postId' in content ? 'reply' : 'post';
+interface ContentMenuProps {
+  content: Post | Reply;
+  onDeleted?(): void;
 }
 
-/** Returns a function that shows what the member may do with a post or a reply. */
-export function useContentMenu(content: Post | Reply, onDeleted?: () => void): () => void {
-  const { id, authorId, hidden } = content;
+/** The content of a sheet that lists what the member may do with a post or a reply. */
+export function ContentMenu({ content, onDeleted }: ContentMenuProps) {
+  const { id, authorId, hidden: isHidden, isRemoved } = content;
   const { navigate } = useNavigation();
   const isOwn = useMember().userId === authorId;
-  const { displayName } = useResident(authorId);
   const { clock } = useServices();
   const { community } = useMemberServices();
-  const { showActions, confirmAction } = useSheet();
+  const { closeSheet, confirmAction } = useSheet();
   const { getContentActions } = useModerationActions();
   const showToast = useToast();
   const type = getContentType(content);
@@ -66,9 +65,8 @@ export function useContentMenu(content: Post | Reply, onDeleted?: () => void): (
     return isEditable(content, clock.getNow()) ? [editAction, deleteAction] : [deleteAction];
   }
 
-  return () =>
-    showActions(isOwn ? `Your ${type}` : `${displayName}'s ${type}`, [
-      ...(isOwn ? getAuthorActions() : []),
-      ...getContentActions({ targetType: type, targetId: id, authorId, isHidden: hidden }),
-    ]);
+  const actions = isOwn
+    ? getAuthorActions()
+    : getContentActions({ targetType: type, targetId: id, authorId, isHidden, isRemoved });
+  return <ActionList actions={actions} onClose={closeSheet} />;
 }

@@ -1,0 +1,12 @@
+import { REPORT_TARGET_NOUNS, type ReportTarget } from '../../../domain/report';
+import { useSheet } from '../../providers/SheetProvider';
+import { ReportForm } from './ReportForm';
+
+export function useOpenReportForm(): (target: ReportTarget) => void {
+  const { openSheet } = useSheet();
+  return target =>
+    openSheet(
+      `Report this ${REPORT_TARGET_NOUNS[target.targetType]}`,
+      <ReportForm target={target} />,
+    );
+}
