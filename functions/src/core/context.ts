@@ -15,6 +15,12 @@ export interface CallRequest {
   data: unknown;
 }
 
+/** What `defineCallable` passes. Most handlers need only the `CallRequest` part. */
+export interface AuthenticatedRequest extends CallRequest {
+  /** The ID token's `auth_time` in milliseconds. Refreshing the token does not change it. */
+  signedInAt: number;
+}
+
 /** A trigger's event. It can arrive late, out of order and more than once. */
 export interface DocumentChange<Row> {
   id: string;

@@ -6,7 +6,7 @@ import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import type { MemoryOption } from 'firebase-functions/v2/options';
 import { AppError } from '../../../src/domain/errors';
 import { createFirestorePushSender } from '../notifications/firestorePushSender';
-import type { CallRequest, DocumentChange, ServerContext } from './context';
+import type { AuthenticatedRequest, DocumentChange, ServerContext } from './context';
 import { toOptionalRow, toRow } from './documents';
 
 interface RuntimeOptions {
@@ -27,7 +27,7 @@ export const serverContext: ServerContext = {
 };
 
 export function defineCallable<Response>(
-  handler: (context: ServerContext, request: CallRequest) => Promise<Response>,
+  handler: (context: ServerContext, request: AuthenticatedRequest) => Promise<Response>,
   options: RuntimeOptions = {},
 ) {
   return onCall(options, async ({ auth, data }) => {
@@ -35,7 +35,8 @@ export function defineCallable<Response>(
       throw new HttpsError('unauthenticated', 'The request has no ID token');
     }
     try {
-      return await handler(serverContext, { userId: auth.uid, data });
+      const signedInAt = auth.token.auth_time * 1000;
+      return await handler(serverContext, { userId: auth.uid, signedInAt, data });
     } catch (error) {
       if (error instanceof AppError) {
         throw new HttpsError(error.code, error.message, { userMessage: error.userMessage });
