@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { formatCalendarDate, getCalendarDate } from '../../../domain/time';
-import { Field } from '../../components/forms/Field';
+import { formatCalendarDate } from '../../../domain/time';
+import { Field, type FieldErrorProps } from '../../components/forms/Field';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -9,22 +9,22 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useDatePicker } from '../../providers/contexts';
+import { useToday } from './useToday';
 
-interface DateFieldProps {
+interface DateFieldProps extends FieldErrorProps {
   label: string;
   /** `YYYY-MM-DD`. */
   date: string;
-  error?: string;
   onChange(date: string): void;
 }
 
 /** Opens the platform's date picker, which offers no date after the complex's today. */
-export function DateField({ label, date, error, onChange }: DateFieldProps) {
+export function DateField({ label, date, error, ref, onChange }: DateFieldProps) {
   const DatePicker = useDatePicker();
   const colors = useColors();
-  const timeContext = useTimeContext();
+  const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
-  const formattedDate = formatCalendarDate(date, timeContext);
+  const formattedDate = formatCalendarDate(date, useTimeContext());
   const borderColor = error ? colors.tones.error.text : colors.fieldBorder;
 
   function openPicker(): void {
@@ -38,7 +38,7 @@ export function DateField({ label, date, error, onChange }: DateFieldProps) {
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field ref={ref} label={label} error={error}>
       <Touchable
         label={`${label}: ${formattedDate}`}
         onPress={openPicker}
@@ -51,7 +51,7 @@ export function DateField({ label, date, error, onChange }: DateFieldProps) {
         <DatePicker
           title={label}
           date={date}
-          maximumDate={getCalendarDate(timeContext.now, timeContext.timezone)}
+          maximumDate={today}
           onConfirm={confirmDate}
           onCancel={() => setIsPicking(false)}
         />

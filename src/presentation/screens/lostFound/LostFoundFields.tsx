@@ -60,9 +60,9 @@ export function LostFoundFields({ form }: { form: Form<LostFoundInput> }) {
         returnKeyType="done"
       />
       <DateField
+        {...form.getErrorProps('date')}
         label={texts.date}
         date={date}
-        error={form.getError('date')}
         onChange={value => form.setValue('date', value)}
       />
       <PhotoField

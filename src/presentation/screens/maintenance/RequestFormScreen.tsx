@@ -77,11 +77,8 @@ function RequestForm({ areas }: { areas: Area[] }) {
     },
   });
   const { areaId, title, description, priority, photoUris } = form.values;
-  // Once the text fields are filled in, a small screen has scrolled past the area's own error.
-  const isAreaErrorHidden = !!form.getError('areaId') && !!description;
-  const submitError = isAreaErrorHidden ? 'Choose an area at the top first.' : form.submitError;
 
-  function leaveForIssue(knownIssueId: string): void {
+  function openKnownIssue(knownIssueId: string): void {
     // Text and photos stay as a draft, in case they describe another problem.
     if (!title && !description && photoUris.length === 0) {
       form.resetForm();
@@ -90,9 +87,9 @@ function RequestForm({ areas }: { areas: Area[] }) {
   }
 
   return (
-    <FormScreen title={TITLE} form={{ ...form, submitError }} submitLabel="Send request">
+    <FormScreen title={TITLE} form={form} submitLabel="Send request">
       <EmergencyNotice />
-      <Field label="Area" error={form.getError('areaId')}>
+      <Field label="Area" {...form.getErrorProps('areaId')}>
         <ChipGroup>
           <ChipOptions
             options={areas.map(area => ({ value: area.id, label: area.name }))}
@@ -101,7 +98,7 @@ function RequestForm({ areas }: { areas: Area[] }) {
           />
         </ChipGroup>
       </Field>
-      {areaId ? <AreaIssues areaId={areaId} onFollowed={leaveForIssue} /> : null}
+      {areaId ? <AreaIssues areaId={areaId} onFollowed={openKnownIssue} /> : null}
       <TextField
         {...form.getFieldProps('title')}
         label="Title"

@@ -54,10 +54,10 @@ export function ListingFields({ form, currency }: ListingFieldsProps) {
   return (
     <>
       <PhotoField
+        {...form.getErrorProps('photoUris')}
         hasCover
         uris={photoUris}
         maxCount={LISTING_LIMITS.maxPhotoCount}
-        error={form.getError('photoUris')}
         onChange={uris => form.setValue('photoUris', uris)}
       />
       <TextField

@@ -30,7 +30,7 @@ export function ReporterActions({ request }: { request: MaintenanceRequest }) {
     });
   }
 
-  function askWhatIsBroken(): void {
+  function openStillBrokenSheet(): void {
     openSheet(
       'Still broken?',
       <CommentSheetForm
@@ -60,7 +60,7 @@ export function ReporterActions({ request }: { request: MaintenanceRequest }) {
     <Notice
       tone="success"
       message="The office has marked this as fixed. If it isn't, let them know."
-      action={{ label: 'Still broken', onPress: askWhatIsBroken }}
+      action={{ label: 'Still broken', onPress: openStillBrokenSheet }}
     />
   );
 }

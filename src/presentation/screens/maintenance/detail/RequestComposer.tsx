@@ -10,10 +10,11 @@ interface RequestComposerProps {
   requestId: string;
   /** Each thread has its own draft, so a note is never sent as a comment. */
   thread: Thread;
-  onSent(): void;
+  /** Runs when a valid entry starts to be sent. */
+  onSend(): void;
 }
 
-export function RequestComposer({ requestId, thread, onSent }: RequestComposerProps) {
+export function RequestComposer({ requestId, thread, onSend }: RequestComposerProps) {
   const { maintenance } = useMemberServices();
   const commentLabel = useMember().isManager ? 'Write to the resident' : 'Add a comment';
   const addEntry = thread === 'notes' ? maintenance.addNote : maintenance.addComment;
@@ -21,19 +22,18 @@ export function RequestComposer({ requestId, thread, onSent }: RequestComposerPr
     draftKey: `request:${requestId}:${thread}`,
     initialValues: { text: '' },
     schema: commentInputSchema,
-    onSubmit: ({ text }, id) => addEntry(id, { requestId, text }),
-    onSuccess: () => {
-      form.resetForm();
-      onSent();
+    onSubmit: ({ text }, id) => {
+      onSend();
+      return addEntry(id, { requestId, text });
     },
+    onSuccess: () => form.resetForm(),
   });
-  const { error, ...input } = form.getFieldProps('text');
   return (
     <ComposerBar
-      {...input}
+      {...form.getFieldProps('text')}
       label={thread === 'notes' ? 'Add an internal note' : commentLabel}
       lengthLimit={REQUEST_LIMITS.maxCommentLength}
-      error={error ?? form.submitError}
+      submitError={form.submitError}
       isSending={form.isSubmitting}
       onSend={form.submitForm}
     />

@@ -10,6 +10,7 @@ import { Column } from '../../../components/Stack';
 import { DocumentFallback } from '../../../components/states/DocumentFallback';
 import { useMember } from '../../../hooks/useAccount';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { useViewedTarget } from '../../../hooks/useViewedTarget';
 import { useRouteParams } from '../../../navigation/types';
 import { useMemberServices } from '../../../providers/contexts';
@@ -31,6 +32,17 @@ function RequestDetail({ request }: { request: MaintenanceRequest }) {
   const { userId, isManager } = useMember();
   const [thread, setThread] = useState<Thread>('events');
   const scrollView = useRef<ScrollView>(null);
+  const isEntryPending = useRef(false);
+  const isMotionReduced = useReducedMotion();
+
+  /** A sent entry arrives from the server, before or after the send resolves. */
+  function revealPendingEntry(): void {
+    if (isEntryPending.current) {
+      isEntryPending.current = false;
+      requestAnimationFrame(() => scrollView.current?.scrollToEnd({ animated: !isMotionReduced }));
+    }
+  }
+
   return (
     <Screen
       header={<Header title={TITLE} />}
@@ -39,7 +51,9 @@ function RequestDetail({ request }: { request: MaintenanceRequest }) {
           key={thread}
           thread={thread}
           requestId={request.id}
-          onSent={() => requestAnimationFrame(() => scrollView.current?.scrollToEnd())}
+          onSend={() => {
+            isEntryPending.current = true;
+          }}
         />
       }
     >
@@ -47,7 +61,7 @@ function RequestDetail({ request }: { request: MaintenanceRequest }) {
         <RequestOverview request={request} />
         {request.residentId === userId && <ReporterActions request={request} />}
         {isManager && <ManagerSection request={request} />}
-        <Column gap="sm">
+        <Column gap="sm" onLayout={revealPendingEntry}>
           {isManager ? (
             <SegmentedControl options={THREAD_OPTIONS} value={thread} onChange={setThread} />
           ) : (
