@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { recordMilestone } from '../../dev/seed/requestInsights';
 import { getMonthStart } from '../../src/domain/calendarMonth';
 import { formatDuration, getMonthInsights } from '../../src/domain/requestInsights';
-import { listMilestones, recordMilestone, summarizeTally } from '../../src/domain/requestTally';
+import { listMilestones, roundToMinutes, summarizeTally } from '../../src/domain/requestTally';
 import { MINUTE_MS } from '../../src/domain/time';
 
 const SEED = 5;
@@ -47,7 +48,7 @@ describe('median duration', () => {
 it('keeps a tally of 50,000 different durations under 100 KB', () => {
   const tally = {};
   for (let index = 0; index < 50_000; index += 1) {
-    const elapsedMinutes = Number((index * 10).toPrecision(3));
+    const elapsedMinutes = roundToMinutes(index * 10 * MINUTE_MS);
     recordMilestone(tally, { kind: 'acknowledged', elapsedMinutes });
     recordMilestone(tally, { kind: 'resolved', elapsedMinutes });
   }

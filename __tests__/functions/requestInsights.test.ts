@@ -91,7 +91,7 @@ describe('a request resolved in January', () => {
     await deliverEvent(request);
   });
 
-  async function reopenAt(localTime, resolvedAt = null) {
+  async function reopenRequest(localTime, resolvedAt = null) {
     const reopening = {
       resolvedAt: parseLocalTime(FIXTURE[0][3]).getTime(),
       reopenedAt: parseLocalTime(localTime).getTime(),
@@ -102,7 +102,7 @@ describe('a request resolved in January', () => {
   }
 
   it("returns to January's backlog when it is reopened in January", async () => {
-    await reopenAt('01-31T23:00');
+    await reopenRequest('01-31T23:00');
 
     expect(await readInsights(complex, '2027-01')).toMatchObject({
       resolvedCount: 0,
@@ -112,7 +112,7 @@ describe('a request resolved in January', () => {
   });
 
   it('counts once when it is reopened and resolved again in January', async () => {
-    await reopenAt('01-12T09:00', parseLocalTime('01-13T09:00'));
+    await reopenRequest('01-12T09:00', parseLocalTime('01-13T09:00'));
 
     expect((await readInsights(complex, '2027-01')).resolvedCount).toBe(1);
   });
@@ -120,19 +120,19 @@ describe('a request resolved in January', () => {
   it("leaves January's figures unchanged when it is reopened in February", async () => {
     const expected = await readInsights(complex, '2027-01');
 
-    await reopenAt('02-01T09:00');
+    await reopenRequest('02-01T09:00');
 
     expect(await readInsights(complex, '2027-01')).toEqual(expected);
   });
 
   it("joins February's backlog when it is reopened in February", async () => {
-    await reopenAt('02-01T09:00');
+    await reopenRequest('02-01T09:00');
 
     expect((await readInsights(complex, '2027-02')).backlogCount).toBe(1);
   });
 
   it('counts in February too when it is reopened and resolved again then', async () => {
-    await reopenAt('02-01T09:00', parseLocalTime('02-03T09:00'));
+    await reopenRequest('02-01T09:00', parseLocalTime('02-03T09:00'));
 
     expect(await readInsights(complex, '2027-02')).toMatchObject({
       resolvedCount: 1,

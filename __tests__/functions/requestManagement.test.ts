@@ -19,7 +19,7 @@ beforeEach(async () => {
   [manager, request] = await Promise.all([seedManager(complex), seedNeighborRequest(complex)]);
 });
 
-function callAs({ userId }, handler, fields) {
+function callHandler({ userId }, handler, fields) {
   return handler(createHandlerContext(), { userId, data: { requestId: request.id, ...fields } });
 }
 
@@ -34,27 +34,29 @@ describe.each([
   it.each(NON_MANAGER_KINDS)('refuses a %s user', async kind => {
     const caller = await seedCaller(complex, kind);
 
-    await expect(callAs(caller, handler, { assigneeId: null, title: 'A' })).rejects.toMatchObject({
+    await expect(
+      callHandler(caller, handler, { assigneeId: null, title: 'A' }),
+    ).rejects.toMatchObject({
       code: kind === 'other-complex' ? 'not-found' : 'permission-denied',
     });
   });
 });
 
 describe('assigning', () => {
-  const assignTo = assigneeId => callAs(manager, handleAssignRequest, { assigneeId });
+  const assignRequest = assigneeId => callHandler(manager, handleAssignRequest, { assigneeId });
 
   it('records a colleague', async () => {
     const colleague = await seedManager(complex);
 
-    await assignTo(colleague.userId);
+    await assignRequest(colleague.userId);
 
     expect((await readRequest()).assigneeId).toBe(colleague.userId);
   });
 
   it('removes the assignee', async () => {
-    await assignTo(manager.userId);
+    await assignRequest(manager.userId);
 
-    await assignTo(null);
+    await assignRequest(null);
 
     expect((await readRequest()).assigneeId).toBeNull();
   });
@@ -62,15 +64,15 @@ describe('assigning', () => {
   it.each(NON_MANAGER_KINDS)('refuses a %s assignee', async kind => {
     const { userId } = await seedCaller(complex, kind);
 
-    await expect(assignTo(userId)).rejects.toMatchObject({ code: 'failed-precondition' });
+    await expect(assignRequest(userId)).rejects.toMatchObject({ code: 'failed-precondition' });
   });
 });
 
 describe('sharing', () => {
-  const shareAs = title => callAs(manager, handleShareRequest, { title });
+  const shareRequest = title => callHandler(manager, handleShareRequest, { title });
 
   it('publishes nothing of the request but its area and status', async () => {
-    await shareAs('Pool closed');
+    await shareRequest('Pool closed');
 
     expect(await readIssue()).toEqual({
       id: request.id,
@@ -87,24 +89,24 @@ describe('sharing', () => {
   it('keeps the followers when it renames an issue', async () => {
     await seedKnownIssue(request, { followerCount: 4 });
 
-    await shareAs('New title');
+    await shareRequest('New title');
 
     expect(await readIssue()).toMatchObject({ title: 'New title', followerCount: 4 });
   });
 
   it('refuses a blank title', () =>
-    expect(shareAs(' ')).rejects.toMatchObject({ code: 'invalid-argument' }));
+    expect(shareRequest(' ')).rejects.toMatchObject({ code: 'invalid-argument' }));
 
   it('refuses a closed request', async () => {
     request = await seedNeighborRequest(complex, { status: 'closed' });
 
-    await expect(shareAs('Title')).rejects.toMatchObject({ code: 'failed-precondition' });
+    await expect(shareRequest('Title')).rejects.toMatchObject({ code: 'failed-precondition' });
   });
 
   it('ends with the deletion of the issue and its follows', async () => {
     await seedIssueFollow(await seedKnownIssue(request), await seedResident(complex));
 
-    await callAs(manager, handleUnshareRequest);
+    await callHandler(manager, handleUnshareRequest);
 
     expect(await readIssue()).toBeNull();
     expect(await findDocuments('issueFollows', { knownIssueId: request.id })).toEqual([]);

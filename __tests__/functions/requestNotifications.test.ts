@@ -26,13 +26,13 @@ beforeEach(async () => {
   ]);
 });
 
-async function deliverTwice(handler, event) {
+async function deliverEventTwice(handler, event) {
   await handler(createHandlerContext(), event);
   await handler(createHandlerContext(), event);
 }
 
 async function deliverEvent(request, fields) {
-  await deliverTwice(handleRequestEvent, await seedRequestEvent(request, fields));
+  await deliverEventTwice(handleRequestEvent, await seedRequestEvent(request, fields));
 }
 
 const findNotifications = ({ userId }) => findDocuments('notifications', { userId });
@@ -46,7 +46,7 @@ async function expectRecipients(members) {
 describe('a new request', () => {
   async function deliverCreation(fields) {
     const after = await seedRequest(resident, fields);
-    await deliverTwice(handleRequestWrite, { id: after.id, before: null, after });
+    await deliverEventTwice(handleRequestWrite, { id: after.id, before: null, after });
   }
 
   it('notifies each manager once', async () => {
@@ -68,19 +68,19 @@ it('notifies an assignee once', async () => {
   const before = await seedRequest(resident);
   const after = { ...before, assigneeId: colleague.userId, assignerId: manager.userId };
 
-  await deliverTwice(handleRequestWrite, { id: before.id, before, after });
+  await deliverEventTwice(handleRequestWrite, { id: before.id, before, after });
 
   await expectRecipients([colleague]);
 });
 
 describe('a status change', () => {
-  const acknowledge = request =>
+  const deliverAcknowledgement = request =>
     deliverEvent(request, { ...ACKNOWLEDGEMENT, actorId: manager.userId, text: 'Private reply' });
 
   it('notifies the resident once', async () => {
     const request = await seedRequest(resident, { title: 'Cold pool' });
 
-    await acknowledge(request);
+    await deliverAcknowledgement(request);
 
     expect(await findNotifications(resident)).toMatchObject([
       { title: 'Acknowledged: Cold pool', text: 'Private reply', targetId: request.id },
@@ -92,7 +92,7 @@ describe('a status change', () => {
     const follower = await seedResident(complex);
     await seedIssueFollow(await seedKnownIssue(request, { title: 'Pool closed' }), follower);
 
-    await acknowledge(request);
+    await deliverAcknowledgement(request);
 
     expect(await findNotifications(follower)).toMatchObject([
       {
@@ -107,7 +107,7 @@ describe('a status change', () => {
     const request = await seedRequest(resident);
     await seedIssueFollow(await seedKnownIssue(request), resident);
 
-    await acknowledge(request);
+    await deliverAcknowledgement(request);
 
     await expectRecipients([resident]);
   });
@@ -150,23 +150,25 @@ describe('a comment', () => {
 });
 
 describe('"Still broken"', () => {
-  async function reportOn(fields) {
+  async function deliverStillBroken(fields) {
     const request = await seedRequest(resident, { status: 'resolved', ...fields });
     await deliverEvent(request, { isStillBroken: true, createdAt: new Date(2000) });
     return readDocument(`maintenanceRequests/${request.id}`);
   }
 
   it('notifies every manager, whoever is assigned', async () => {
-    await reportOn({ assigneeId: colleague.userId });
+    await deliverStillBroken({ assigneeId: colleague.userId });
 
     await expectRecipients([manager, colleague]);
   });
 
   it('flags the request', async () => {
-    expect((await reportOn({ resolvedAt: new Date(1000) })).isStillBroken).toBe(true);
+    expect((await deliverStillBroken({ resolvedAt: new Date(1000) })).isStillBroken).toBe(true);
   });
 
   it('does not flag a later resolution', async () => {
-    expect((await reportOn({ resolvedAt: new Date(3000) })).isStillBroken).toBeUndefined();
+    expect(
+      (await deliverStillBroken({ resolvedAt: new Date(3000) })).isStillBroken,
+    ).toBeUndefined();
   });
 });

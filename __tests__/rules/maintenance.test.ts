@@ -94,14 +94,15 @@ describe('request fields', () => {
     [resident, sharedArea] = await Promise.all([seedResident(complex), seedArea(complex)]);
   });
 
-  const createIn = (area, fields) => createRequest(connectAs(resident), resident, area, fields);
+  const createOwnRequest = (area, fields) =>
+    createRequest(connectAs(resident), resident, area, fields);
 
   it.each([
     ['a title at the limit', { title: 'a'.repeat(maxTitleLength) }],
     ['the shortest description', { description: 'a'.repeat(minDescriptionLength) }],
     ['the longest description', { description: 'a'.repeat(maxDescriptionLength) }],
     ['the most photos', { photoUrls: Array(maxPhotoCount).fill('fake://image') }],
-  ])('allows %s', (_description, fields) => assertSucceeds(createIn(sharedArea, fields)));
+  ])('allows %s', (_description, fields) => assertSucceeds(createOwnRequest(sharedArea, fields)));
 
   it.each([
     ['a blank title', { title: ' \n' }],
@@ -117,25 +118,25 @@ describe('request fields', () => {
     ["a tower other than the resident's", { residentTowerId: 'other', towerId: 'other' }],
     ['a client timestamp', { createdAt: new Date() }],
     ['an assignee', { assigneeId: 'manager' }],
-  ])('denies %s', (_description, fields) => assertFails(createIn(sharedArea, fields)));
+  ])('denies %s', (_description, fields) => assertFails(createOwnRequest(sharedArea, fields)));
 
   it("allows the area's tower when it differs from the resident's", async () => {
-    await assertSucceeds(createIn(await seedArea(complex, { towerId: complex.towerB })));
+    await assertSucceeds(createOwnRequest(await seedArea(complex, { towerId: complex.towerB })));
   });
 
   it("denies the resident's tower when the area has its own", async () => {
     const area = await seedArea(complex, { towerId: complex.towerB });
 
-    await assertFails(createIn(area, { towerId: complex.towerA }));
+    await assertFails(createOwnRequest(area, { towerId: complex.towerA }));
   });
 
   it('denies an inactive area', async () => {
-    await assertFails(createIn(await seedArea(complex, { active: false })));
+    await assertFails(createOwnRequest(await seedArea(complex, { active: false })));
   });
 
   it("denies another complex's area", async () => {
     const area = await seedArea(await seedComplex());
 
-    await assertFails(createIn(area, { complexId: complex.complexId }));
+    await assertFails(createOwnRequest(area, { complexId: complex.complexId }));
   });
 });

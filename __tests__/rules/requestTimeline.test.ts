@@ -151,17 +151,17 @@ describe('fields', () => {
   );
 
   describe('"Still broken"', () => {
-    async function reportAs(actor, status) {
+    async function reportStillBroken(actor, status) {
       const target = await seedRequest(resident, { status });
       return createComment(connectAs(actor), target, actor, { isStillBroken: true });
     }
 
     it('allows the reporter of a resolved request', () =>
-      assertSucceeds(reportAs(resident, 'resolved')));
+      assertSucceeds(reportStillBroken(resident, 'resolved')));
 
     it('denies the reporter of an open request', () =>
-      assertFails(reportAs(resident, 'in_progress')));
+      assertFails(reportStillBroken(resident, 'in_progress')));
 
-    it('denies a manager', () => assertFails(reportAs(manager, 'resolved')));
+    it('denies a manager', () => assertFails(reportStillBroken(manager, 'resolved')));
   });
 });

@@ -8,13 +8,19 @@ import { ALL_AREAS, type RequestSummary } from '../../src/domain/requestInsights
 import {
   countBacklog,
   listMilestones,
-  recordMilestone,
   summarizeTally,
+  type Milestone,
   type RequestTimes,
   type Tally,
 } from '../../src/domain/requestTally';
 
 type CountedRequest = RequestTimes & Pick<MaintenanceRequest, 'id' | 'areaId'>;
+
+/** Adds `milestone` to `tally` in place. */
+export function recordMilestone(tally: Tally, { kind, elapsedMinutes }: Milestone): void {
+  const histogram = (tally[kind] ??= {});
+  histogram[elapsedMinutes] = (histogram[elapsedMinutes] ?? 0) + 1;
+}
 
 /** Returns, by path, the documents that `syncInsights` would write for a complex's `requests`. */
 export function buildInsightDocuments(

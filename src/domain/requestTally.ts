@@ -34,6 +34,10 @@ type Histogram = Record<string, number>;
 /** The milestones of one month, in one area or in all of them. */
 export type Tally = Partial<Record<MilestoneKind, Histogram>>;
 
+export function roundToMinutes(durationMs: number): number {
+  return Number(Math.round(durationMs / MINUTE_MS).toPrecision(SIGNIFICANT_DIGITS));
+}
+
 /**
  * A resolution that is reopened within its month is omitted. One that is reopened later stays, so
  * that the figures of a finished month never change.
@@ -45,9 +49,11 @@ export function listMilestones(request: RequestTimes, timezone: string): Milesto
     if (!time) {
       return null;
     }
-    const minutes = Math.round((time - request.createdAt) / MINUTE_MS);
-    const elapsedMinutes = Number(minutes.toPrecision(SIGNIFICANT_DIGITS));
-    return { kind, month: getMonth(time), elapsedMinutes };
+    return {
+      kind,
+      month: getMonth(time),
+      elapsedMinutes: roundToMinutes(time - request.createdAt),
+    };
   }
 
   const lateReopenings = (request.reopenings ?? []).filter(
@@ -72,12 +78,6 @@ export function listAffectedMonths(request: RequestTimes, timezone: string): str
     ...(request.reopenings ?? []).map(({ resolvedAt }) => getCalendarMonth(resolvedAt, timezone)),
   ];
   return [...new Set(months)];
-}
-
-/** Adds `milestone` to `tally` in place. */
-export function recordMilestone(tally: Tally, { kind, elapsedMinutes }: Milestone): void {
-  const histogram = (tally[kind] ??= {});
-  histogram[elapsedMinutes] = (histogram[elapsedMinutes] ?? 0) + 1;
 }
 
 /** Returns 1 for the milestones of an open request, and otherwise 0. */
