@@ -52,6 +52,16 @@ it("adds a found item to a neighbor's open Found tab", async () => {
   expect(card).toBeOnTheScreen();
 });
 
+it('leaves found items out of the Lost tab', async () => {
+  await seedLostFoundItem(poster, { kind: 'found' });
+  await seedLostFoundItem(poster, { kind: 'lost', title: 'Glove' });
+
+  const app = await openLostFound(neighbor, 'Lost');
+
+  await app.findByText('Glove');
+  expect(app.queryByText('Test item')).toBeNull();
+});
+
 it('advises a finder to keep one detail back', async () => {
   const app = await openLostFound(poster, 'Lost');
   await app.press('Report a lost item');

@@ -2,6 +2,7 @@ import { seedComplex, seedResident } from '../support/builders';
 import { seedConversation, seedMessage } from '../support/conversations';
 import { findDocuments, readDocument } from '../support/documents';
 import { launchApp } from '../support/launchApp';
+import { launchMarketplace } from '../support/launchMarketplace';
 import { seedListing } from '../support/marketplace';
 import { waitUntil } from '../support/waitUntil';
 
@@ -17,14 +18,8 @@ beforeEach(async () => {
   buyer = await seedResident(complex, { displayName: 'María García' });
 });
 
-async function openMarketplace(member) {
-  const app = await launchApp(member);
-  await app.press('Marketplace', 'tab');
-  return app;
-}
-
 async function openListing(member) {
-  const app = await openMarketplace(member);
+  const app = await launchMarketplace(member);
   await app.press(/^Test listing/);
   return app;
 }
@@ -40,7 +35,7 @@ async function fillListing(app, price) {
 
 describe('check 7: sell listing validation', () => {
   it('shows a price error and saves nothing when the price is empty', async () => {
-    const app = await openMarketplace(seller);
+    const app = await launchMarketplace(seller);
     await fillListing(app, '');
 
     await app.press('Publish listing');
@@ -60,7 +55,7 @@ describe('check 8: sold listing', () => {
     await seedMessage(conversation, buyer, { text: 'Is it still available?' });
   });
 
-  async function markSold() {
+  async function markListingSold() {
     const sellerApp = await openListing(seller);
     await sellerApp.press('Mark as sold');
     await sellerApp.findByText('Marked as sold');
@@ -70,14 +65,14 @@ describe('check 8: sold listing', () => {
     const app = await openListing(await seedResident(complex));
     await app.findByRole('button', MESSAGE_SELLER);
 
-    await markSold();
+    await markListingSold();
 
     await app.findByText('This item has been sold.');
     expect(app.queryByRole('button', MESSAGE_SELLER)).toBeNull();
   });
 
   it('still opens the existing thread', async () => {
-    await markSold();
+    await markListingSold();
     const app = await launchApp(buyer);
 
     await app.press(/^Conversations/);
@@ -89,9 +84,9 @@ describe('check 8: sold listing', () => {
 });
 
 it("adds a published listing to a neighbor's open grid", async () => {
-  const buyerApp = await openMarketplace(buyer);
+  const buyerApp = await launchMarketplace(buyer);
   await buyerApp.findByText('No listings yet');
-  const sellerApp = await openMarketplace(seller);
+  const sellerApp = await launchMarketplace(seller);
 
   await fillListing(sellerApp, '$1,200.5');
   await sellerApp.press('Publish listing');
@@ -117,7 +112,7 @@ it('sends a message to the seller about the listing', async () => {
 
 it('finds a listing by its edited title', async () => {
   await seedListing(seller);
-  const buyerApp = await openMarketplace(buyer);
+  const buyerApp = await launchMarketplace(buyer);
   await buyerApp.fill('Search listings', 'CAFE table');
   await buyerApp.findByText(/^No results/);
   const sellerApp = await openListing(seller);
@@ -151,7 +146,7 @@ it.each([
   ['reserved', 'withdrawn', ['Options', 'Withdraw listing', 'Withdraw']],
 ])('lets the seller change a listing from %s to %s', async (fromStatus, toStatus, labels) => {
   const { id } = await seedListing(seller, { status: fromStatus });
-  const app = await openMarketplace(seller);
+  const app = await launchMarketplace(seller);
   await app.press('Mine', 'radio');
   await app.press(/^Test listing/);
 

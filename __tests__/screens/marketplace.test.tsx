@@ -1,7 +1,8 @@
 import { FakeMediaStore } from '../../dev/FakeMediaStore';
+import { MAX_SKIPPED_LISTING_COUNT } from '../../src/domain/listingSearch';
 import { seedBlock, seedComplex, seedResident } from '../support/builders';
 import { findDocuments } from '../support/documents';
-import { launchApp } from '../support/launchApp';
+import { launchMarketplace } from '../support/launchMarketplace';
 import { seedListing, seedListings } from '../support/marketplace';
 
 let complex;
@@ -14,12 +15,6 @@ beforeEach(async () => {
   viewer = await seedResident(complex);
 });
 
-async function openMarketplace(member, options) {
-  const app = await launchApp(member, options);
-  await app.press('Marketplace', 'tab');
-  return app;
-}
-
 describe('the grid', () => {
   it('shows only open, visible listings', async () => {
     await seedListing(seller, { title: 'Open lamp' });
@@ -27,7 +22,7 @@ describe('the grid', () => {
       await seedListing(seller, overrides);
     }
 
-    const app = await openMarketplace(viewer);
+    const app = await launchMarketplace(viewer);
 
     await app.findByText('Open lamp');
     expect(app.queryByText('Test listing')).toBeNull();
@@ -36,7 +31,7 @@ describe('the grid', () => {
   it('filters by type', async () => {
     await seedListing(seller);
     await seedListing(seller, { title: 'Spare lamp', type: 'free', priceMinor: null });
-    const app = await openMarketplace(viewer);
+    const app = await launchMarketplace(viewer);
     await app.findByText('Test listing');
 
     await app.press('Free', 'radio');
@@ -49,14 +44,14 @@ describe('the grid', () => {
     await seedListing(seller);
     await seedBlock(viewer, seller);
 
-    const app = await openMarketplace(viewer);
+    const app = await launchMarketplace(viewer);
 
     expect(await app.findByText('No listings yet')).toBeOnTheScreen();
   });
 
   it('tells the seller in Mine that a listing is under review', async () => {
     await seedListing(seller, { hidden: true });
-    const app = await openMarketplace(seller);
+    const app = await launchMarketplace(seller);
 
     await app.press('Mine', 'radio');
 
@@ -66,46 +61,78 @@ describe('the grid', () => {
   it('requests only the thumbnail of the cover', async () => {
     await seedListing(seller, { photoUrls: ['media://cover.0', 'media://second.1'] });
 
-    const app = await openMarketplace(viewer);
+    const app = await launchMarketplace(viewer);
 
     const images = await app.findAllByTestId('image', { includeHiddenElements: true });
     expect(images.map(image => image.props.source.cacheKey)).toEqual(['cover.0-thumbnail']);
   });
+});
+
+describe('a search', () => {
+  /** Each has the token that "tv stand" is looked up by, and none matches. */
+  const buildMismatches = count => Array(count).fill('Music stand');
+
+  async function searchListings(titles) {
+    await seedListings(seller, titles);
+    const app = await launchMarketplace(viewer);
+    await app.fill('Search listings', 'tv stand');
+    return app;
+  }
 
   it('pages past listings that share the indexed token but do not match', async () => {
-    const otherTitles = Array(25).fill('Music stand');
-    await seedListings(seller, [
-      'Old TV stand',
-      ...otherTitles,
-      'Oak TV stand',
-      ...otherTitles,
-      'New TV stand',
-    ]);
-    const app = await openMarketplace(viewer);
-
-    await app.fill('Search listings', 'tv stand');
+    const app = await searchListings(['Old TV stand', ...buildMismatches(50), 'New TV stand']);
 
     expect(await app.findByText('Old TV stand')).toBeOnTheScreen();
+  });
+
+  it('pauses at its read limit instead of reporting no results', async () => {
+    const app = await searchListings(['TV stand', ...buildMismatches(MAX_SKIPPED_LISTING_COUNT)]);
+
+    expect(await app.findByText('No recent matches')).toBeOnTheScreen();
+  });
+
+  it('reaches a match beyond its read limit when it is resumed', async () => {
+    const mismatches = buildMismatches(MAX_SKIPPED_LISTING_COUNT + 40);
+    const app = await searchListings(['Old TV stand', ...mismatches, 'New TV stand']);
+    await app.findByText('These are the most recent matches.');
+
+    await app.press('Search older listings');
+
+    expect(await app.findByText('Old TV stand')).toBeOnTheScreen();
+  });
+
+  it('reports no results once it has read every candidate', async () => {
+    const app = await searchListings(buildMismatches(MAX_SKIPPED_LISTING_COUNT + 1));
+
+    await app.press('Search older listings');
+
+    expect(await app.findByText('No results for “tv stand”')).toBeOnTheScreen();
   });
 });
 
 describe('the detail', () => {
-  async function openListingOf(overrides) {
+  async function openSellerListing(overrides) {
     await seedListing(await seedResident(complex, { phone: '+12025550178', ...overrides }));
-    const app = await openMarketplace(viewer);
+    const app = await launchMarketplace(viewer);
     await app.press(/^Test listing/);
     await app.findByText('Verified');
     return app;
   }
 
   it('shows neither the unit nor an unshown phone number', async () => {
-    const app = await openListingOf({ unit: '1411', showPhone: false });
+    const app = await openSellerListing({ unit: '1411', showPhone: false });
 
     expect(app.queryByText(/1411|555-0178/)).toBeNull();
   });
 
+  it('advises trading in a common area', async () => {
+    const app = await openSellerListing();
+
+    expect(app.getByText(/^Meet in a common area/)).toBeOnTheScreen();
+  });
+
   it('offers to call a seller who shows their phone number', async () => {
-    const app = await openListingOf({ showPhone: true });
+    const app = await openSellerListing({ showPhone: true });
 
     expect(app.getByRole('button', { name: 'Call (202) 555-0178' })).toBeOnTheScreen();
   });
@@ -113,7 +140,7 @@ describe('the detail', () => {
   it('does not offer sellers a call to their own number', async () => {
     const owner = await seedResident(complex, { phone: '+12025550178', showPhone: true });
     await seedListing(owner);
-    const app = await openMarketplace(owner);
+    const app = await launchMarketplace(owner);
 
     await app.press(/^Test listing/);
     await app.findByText('Neighbors can see your number');
@@ -124,7 +151,7 @@ describe('the detail', () => {
 
 describe('the form', () => {
   async function openFilledForm(member, mediaStore = new FakeMediaStore()) {
-    const app = await openMarketplace(member, { mediaStore });
+    const app = await launchMarketplace(member, { mediaStore });
     await app.press('List an item');
     await app.press('Add photo from library');
     await app.findByRole('button', { name: 'Remove photo 1' });

@@ -2,6 +2,9 @@ import { buildSearchTokens, getQueryToken } from './search';
 
 const STEM_LENGTH = 3;
 
+/** A search pauses after it has read this many listings that it does not show. */
+export const MAX_SKIPPED_LISTING_COUNT = 100;
+
 /** Returns the distinct three-letter word prefixes, in the order of their words. */
 function getStems(text: string): string[] {
   return buildSearchTokens(text).filter(token => Array.from(token).length === STEM_LENGTH);

@@ -6,6 +6,7 @@ import type { Option } from '../../components/Chips';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { LiveList } from '../../components/states/LiveList';
 import { GUTTER, SPACING } from '../../constants/layout';
+import { useFloatingAction } from '../../hooks/useFloatingAction';
 import { useLiveList } from '../../hooks/useLiveList';
 import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
@@ -39,23 +40,22 @@ const EMPTY_TEXTS: Record<LostFoundFilter, { title: string; message: string }> =
 export function LostFoundScreen() {
   const { navigate } = useNavigation();
   const [filter, setFilter] = useState<LostFoundFilter>('lost');
-  const list = useLiveList(useMemberServices().lostFound.watchItems(filter));
+  const items = useLiveList(useMemberServices().lostFound.watchItems(filter));
   const blockedIds = useBlockedIds();
-  const rows = list.rows.filter(item => !blockedIds.has(item.posterId));
-  const isEmpty = list.status === 'ready' && rows.length === 0;
+  const list = { ...items, rows: items.rows.filter(item => !blockedIds.has(item.posterId)) };
   const createAction = {
     label: CREATE_LABELS[filter],
     onPress: () => navigate('NewLostFound', { kind: filter === 'found' ? 'found' : 'lost' }),
   };
 
   return (
-    <TabScreen floatingAction={isEmpty ? undefined : createAction}>
+    <TabScreen floatingAction={useFloatingAction(list, createAction)}>
       <View style={styles.filters}>
         <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       </View>
       <LiveList
         key={filter}
-        list={{ ...list, rows }}
+        list={list}
         topPadding={0}
         empty={{
           ...EMPTY_TEXTS[filter],

@@ -6,7 +6,7 @@ import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
 
 export function usePosterActions(item: LostFoundItem): SheetAction[] {
-  const { navigate, goBack } = useNavigation();
+  const { navigate, goBack, isFocused } = useNavigation();
   const { lostFound } = useMemberServices();
   const { confirmAction } = useSheet();
   const showToast = useToast();
@@ -29,7 +29,10 @@ export function usePosterActions(item: LostFoundItem): SheetAction[] {
         onConfirm: async () => {
           await lostFound.deleteItem(item.id);
           showToast('Item deleted');
-          goBack();
+          // The poster can dismiss the sheet and leave before a slow deletion finishes.
+          if (isFocused()) {
+            goBack();
+          }
         },
       }),
   };

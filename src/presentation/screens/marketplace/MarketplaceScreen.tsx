@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { matchesQuery } from '../../../domain/search';
 import { buildExcerpt } from '../../../domain/text';
 import type { ListingFilter } from '../../../infrastructure/services/marketplace.service';
 import { ChipBar, ChipOptions, type Option } from '../../components/Chips';
 import { SearchField } from '../../components/forms/SearchField';
+import { Notice } from '../../components/Notice';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { LiveList } from '../../components/states/LiveList';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useFloatingAction } from '../../hooks/useFloatingAction';
 import { TabScreen } from '../../navigation/TabScreen';
-import { useMemberServices } from '../../providers/contexts';
-import { useBlockedIds } from '../moderation/useBlockedIds';
 import { ListingCard, ListingGridSkeleton } from './ListingCard';
 import { LISTING_TYPE_LABELS } from './listingDisplay';
+import { useListingSearch } from './useListingSearch';
 
 const MAX_QUOTED_QUERY_LENGTH = 24;
 
@@ -40,14 +39,10 @@ export function MarketplaceScreen() {
   const [filter, setFilter] = useState<ListingFilter>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
-  const source = useMemberServices().marketplace.watchListings(filter, query);
-  const list = useLiveList(source);
-  const blockedIds = useBlockedIds();
-  const rows = list.rows.filter(
-    listing => !blockedIds.has(listing.sellerId) && matchesQuery(listing.title, query),
-  );
+  const { key, list, isPaused, resumeSearch } = useListingSearch(filter, query);
 
   const createAction = { label: 'List an item', onPress: () => navigate('NewListing') };
+  const resumeAction = { label: 'Search older listings', onPress: resumeSearch };
   const noListings: EmptyStateProps = {
     ...EMPTY_TEXTS[filter],
     icon: 'storefront',
@@ -63,10 +58,20 @@ export function MarketplaceScreen() {
         ? { label: 'Show all listings', onPress: () => setSearchText('') }
         : { label: 'Search all listings', onPress: () => setFilter('all') },
   };
-  const isEmpty = list.status === 'ready' && rows.length === 0;
+  const noRecentResults: EmptyStateProps = {
+    icon: 'history',
+    tone: 'neutral',
+    title: 'No recent matches',
+    message: 'There are older listings still to look through.',
+    action: resumeAction,
+  };
+  const completeEmptyState = query ? noResults : noListings;
+  const pausedNotice = isPaused && list.rows.length > 0 && (
+    <Notice icon="history" message="These are the most recent matches." action={resumeAction} />
+  );
 
   return (
-    <TabScreen floatingAction={isEmpty ? undefined : createAction}>
+    <TabScreen floatingAction={useFloatingAction(list, createAction)} footer={pausedNotice}>
       <View style={styles.search}>
         <SearchField label="Search listings" value={searchText} onChangeText={setSearchText} />
       </View>
@@ -74,12 +79,12 @@ export function MarketplaceScreen() {
         <ChipOptions options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       </ChipBar>
       <LiveList
-        key={source.key}
-        list={{ ...list, rows }}
+        key={key}
+        list={list}
         numColumns={2}
         topPadding={0}
         skeleton={<ListingGridSkeleton />}
-        empty={query ? noResults : noListings}
+        empty={isPaused ? noRecentResults : completeEmptyState}
         renderRow={listing => <ListingCard listing={listing} hasStatusBadge={filter === 'mine'} />}
       />
     </TabScreen>
