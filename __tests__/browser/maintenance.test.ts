@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { openPhone } from '../support/browser';
 import { seedArea, seedComplex, seedManager, seedResident } from '../support/builders';
+import { seedKnownIssue, seedNeighborRequest } from '../support/maintenance';
+import { SMALL_VIEWPORT, waitForUncoveredText } from '../support/viewport';
 
 it("takes a resident's report with a photo through to the manager's export", async () => {
   const complex = await seedComplex();
@@ -37,4 +39,32 @@ it("takes a resident's report with a photo through to the manager's export", asy
   const csv = await readFile(await download.path(), 'utf8');
   expect(csv).toContain('Cold water,Pool,Tower A,Normal,Acknowledged');
   expect([...resident.consoleErrors, ...manager.consoleErrors]).toEqual([]);
+});
+
+describe('on a small screen', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const complex = await seedComplex();
+    await seedArea(complex);
+    await seedKnownIssue(await seedNeighborRequest(complex));
+    phone = await openPhone(await seedResident(complex));
+    await phone.page.setViewportSize(SMALL_VIEWPORT);
+    await phone.press('Maintenance', 'tab');
+    await phone.waitForText('Test issue');
+  });
+
+  it('keeps the empty prompt under a known issue clear of the floating button', async () => {
+    expect(await waitForUncoveredText(phone, 'Something broken?')).toBe(true);
+  });
+
+  it('scrolls back to the error of a missing area', async () => {
+    await phone.press('New request');
+    await phone.press('High', 'radio');
+    await phone.addPhoto('thermometer');
+
+    await phone.press('Send request');
+
+    expect(await waitForUncoveredText(phone, 'Choose an area.')).toBe(true);
+  });
 });

@@ -1,6 +1,7 @@
 import { openPhone } from '../support/browser';
 import { seedComplex, seedManager, seedResident } from '../support/builders';
 import { seedListing } from '../support/marketplace';
+import { SMALL_VIEWPORT, waitForUncoveredText } from '../support/viewport';
 
 async function openMarketplace(member) {
   const phone = await openPhone(member);
@@ -48,4 +49,32 @@ it("removes a listing from a resident's grid when a manager hides it", async () 
 
   await resident.waitForText('No listings yet');
   expect([...resident.consoleErrors, ...manager.consoleErrors]).toEqual([]);
+});
+
+describe('the listing form on a small screen', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openMarketplace(await seedResident(await seedComplex()));
+    await phone.page.setViewportSize(SMALL_VIEWPORT);
+    await phone.press('List an item');
+    await phone.fill('Title', 'Desk lamp');
+  });
+
+  it('scrolls to the error of an empty price', async () => {
+    await phone.addPhoto('bicycle');
+
+    await phone.press('Publish listing');
+
+    expect(await waitForUncoveredText(phone, 'Enter a price, or choose Free.')).toBe(true);
+  });
+
+  it('scrolls back to the error of a missing photo', async () => {
+    await phone.fill('Price', '5');
+    await phone.fill('Description', 'Typing here scrolls the photos away.');
+
+    await phone.press('Publish listing');
+
+    expect(await waitForUncoveredText(phone, 'Add at least one photo.')).toBe(true);
+  });
 });

@@ -1,11 +1,12 @@
 import { fireEvent } from '@testing-library/react-native/pure';
+import { disableNetwork } from 'firebase/firestore';
 import { BackHandler, Platform } from 'react-native';
 import { buildInsightDocuments } from '../../dev/seed/requestInsights';
 import { addMonths, formatMonth, getCalendarMonth } from '../../src/domain/calendarMonth';
 import { seedArea, seedComplex, seedManager, seedResident } from '../support/builders';
 import { findDocuments, writeDocument } from '../support/documents';
 import { launchMaintenance, openRequest } from '../support/launchMaintenance';
-import { seedNeighborRequest, seedRequest } from '../support/maintenance';
+import { seedKnownIssue, seedNeighborRequest, seedRequest } from '../support/maintenance';
 import { waitUntil } from '../support/waitUntil';
 
 let complex;
@@ -58,6 +59,67 @@ describe('the list', () => {
     await app.waitForAbsence('Mismatch');
     expect(await app.findByText('Match')).toBeOnTheScreen();
   });
+});
+
+describe('a request that is still broken', () => {
+  const STILL_BROKEN = { title: 'Dryer', status: 'resolved', isStillBroken: true };
+
+  it('precedes newer requests under Open', async () => {
+    await seedNeighborRequest(complex, STILL_BROKEN);
+    await seedNeighborRequest(complex, { title: 'Heater' });
+
+    const app = await launchMaintenance(manager);
+
+    await Promise.all([app.findByText('Dryer'), app.findByText('Heater')]);
+    expect(app.getAllByText(/^(Dryer|Heater)$/)[0]).toHaveTextContent('Dryer');
+  });
+
+  it('follows the tower and area filters', async () => {
+    const areaId = (await seedArea(complex)).id;
+    const match = { ...STILL_BROKEN, towerId: complex.towerB, areaId };
+    await seedNeighborRequest(complex, match);
+    await seedNeighborRequest(complex, { ...match, title: 'Mismatch', areaId: 'gym' });
+    const app = await launchMaintenance(manager);
+
+    await chooseFilter(app, 'All towers', 'Tower B');
+    await app.findByText('Mismatch');
+    await chooseFilter(app, 'All areas', 'Pool');
+
+    await app.waitForAbsence('Mismatch');
+    expect(await app.findByText('Dryer')).toBeOnTheScreen();
+  });
+
+  it('leaves Open when it is closed', async () => {
+    const app = await openRequest(manager, await seedNeighborRequest(complex, STILL_BROKEN));
+
+    await app.press('Mark closed');
+    await app.press('Update status');
+    await app.waitForAbsence('Update status');
+    await app.press('Back');
+
+    expect(await app.findByText('No open requests')).toBeOnTheScreen();
+  });
+
+  it("stays in its resident's Open list", async () => {
+    const resident = await seedResident(complex);
+    await seedRequest(resident, STILL_BROKEN);
+
+    const app = await launchMaintenance(resident);
+
+    expect(await app.findByText('Still broken')).toBeOnTheScreen();
+  });
+});
+
+it('has no floating button over "Try again"', async () => {
+  const app = await launchMaintenance(manager);
+  await app.findByText('No open requests');
+  await disableNetwork(app.client.firestore);
+  app.device.network.setConnected(false);
+
+  await chooseFilter(app, 'Open', 'Closed');
+
+  await app.findByText('Try again');
+  expect(app.queryByText('New request')).toBeNull();
 });
 
 describe('a selection', () => {
@@ -121,6 +183,19 @@ it('assigns a request to a colleague', async () => {
   await app.press('Marcus', 'radio');
 
   expect(await app.findByText('Assigned to Marcus')).toBeOnTheScreen();
+});
+
+it('stops sharing a known issue', async () => {
+  const request = await seedNeighborRequest(complex);
+  await seedKnownIssue(request);
+  const app = await openRequest(manager, request);
+
+  await app.press(/^Test issue · Known issue/);
+  await app.press('Stop sharing');
+  await app.findByText('Stop sharing this issue?');
+  await app.press('Stop sharing');
+
+  expect(await app.findByText('So that nobody reports it twice')).toBeOnTheScreen();
 });
 
 describe('Insights', () => {

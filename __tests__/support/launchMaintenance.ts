@@ -6,7 +6,7 @@ export async function launchMaintenance(member) {
   return app;
 }
 
-/** Launches the app on the detail of `request`, which must be open. */
+/** Launches the app on the detail of `request`, which must be listed under Open. */
 export async function openRequest(member, request) {
   const app = await launchMaintenance(member);
   await app.press(new RegExp(`^${request.title}`));

@@ -19,7 +19,7 @@ async function scrollToText(phone: PreviewPhone, text: string): Promise<void> {
 }
 
 /** Removes the documents of a collection that has no trigger, while `runScene` runs. */
-async function withoutDocuments(collectionName: string, runScene: () => Promise<void>) {
+async function runWithoutDocuments(collectionName: string, runScene: () => Promise<void>) {
   const { firestore } = connectToEmulators();
   const { docs: documents } = await firestore.collection(collectionName).get();
   await Promise.all(documents.map(document => document.ref.delete()));
@@ -63,7 +63,7 @@ export const maintenanceScenes: Scene[] = [
       await phone.press(/^Me too/);
       await phone.waitForText('4 followers');
       await capture('known-issue');
-      await withoutDocuments('knownIssues', async () => {
+      await runWithoutDocuments('knownIssues', async () => {
         await phone.waitForText('No longer available');
         await capture('known-issue-unavailable');
       });
@@ -96,7 +96,7 @@ export const maintenanceScenes: Scene[] = [
     run: async (phone, capture) => {
       await openTab(phone);
       await capture('only-known-issues');
-      await withoutDocuments('areas', async () => {
+      await runWithoutDocuments('areas', async () => {
         await phone.press('New request');
         await phone.waitForText('Ask management to add areas');
         await capture('form-no-areas');
@@ -116,6 +116,7 @@ export const maintenanceScenes: Scene[] = [
       await openTab(phone);
       await capture('manager-list');
       await phone.press('Select');
+      await phone.press(/^Garage gate won't open/, 'checkbox');
       await phone.press('Select all');
       await capture('manager-selection');
       await phone.press('Acknowledge');
@@ -161,7 +162,7 @@ export const maintenanceScenes: Scene[] = [
       await phone.press(/^Time to resolve/, 'radio');
       await scrollToText(phone, 'Time to resolve by area');
       await capture('insights-areas');
-      await withoutDocuments('requestSummaries', async () => {
+      await runWithoutDocuments('requestSummaries', async () => {
         await phone.waitForText('No figures yet');
         await capture('insights-empty');
       });

@@ -1,5 +1,24 @@
+import { buildListingTokens, MAX_SKIPPED_LISTING_COUNT } from '../../src/domain/listingSearch';
+import { connectToEmulators, withoutTriggers } from '../emulatorServer';
+import { getHoursAgo } from '../seed/demoContext';
 import { TEST_LOGINS } from '../testLogins';
 import type { Scene } from './scene';
+
+/** Adds copies of a sold listing, newest first. Only their seller sees them, under Mine. */
+async function addSoldListings(titles: string[]): Promise<void> {
+  const { firestore } = connectToEmulators();
+  const original = (await firestore.doc('listings/skates').get()).data();
+  const batch = firestore.batch();
+  titles.forEach((title, index) => {
+    const searchTokens = buildListingTokens(title);
+    const copy = { ...original, title, searchTokens, createdAt: getHoursAgo(400 + index) };
+    batch.create(firestore.collection('listings').doc(), copy);
+  });
+  await withoutTriggers(async () => {
+    await batch.commit();
+  });
+  await firestore.terminate();
+}
 
 export const marketplaceScenes: Scene[] = [
   {
@@ -87,6 +106,21 @@ export const marketplaceScenes: Scene[] = [
       await phone.press('Mine', 'radio');
       await phone.press(/^Kids' bike/);
       await capture('own-reserved');
+    },
+  },
+  {
+    email: TEST_LOGINS.resident.email,
+    run: async (phone, capture) => {
+      const mismatches = Array(2 * MAX_SKIPPED_LISTING_COUNT).fill('Skates, size 9');
+      await addSoldListings(['Skates, size 7', ...mismatches]);
+      await phone.press('Marketplace', 'tab');
+      await phone.press('Mine', 'radio');
+      await phone.fill('Search listings', 'skates 5');
+      await phone.waitForText('No recent matches');
+      await capture('search-paused-empty');
+      await phone.fill('Search listings', 'skates 7');
+      await phone.waitForText('the most recent matches');
+      await capture('search-paused');
     },
   },
 ];

@@ -2,7 +2,6 @@ import { array, object, string, type InferType } from 'yup';
 import type { Area } from './property';
 import {
   isReopening,
-  OPEN_STATUSES,
   REQUEST_STATUSES,
   type RequestStatus,
   type StatusTransition,
@@ -140,7 +139,8 @@ export function getEventTransition(event: RequestEvent): StatusTransition | null
   return fromStatus && toStatus ? { fromStatus, toStatus } : null;
 }
 
-export type StatusFilter = RequestStatus | 'open' | 'done';
+/** `done` is resolved or closed. `stillBroken` is resolved, and disputed by the resident. */
+export type StatusFilter = RequestStatus | 'open' | 'done' | 'stillBroken';
 
 /** Null matches every value. */
 export interface RequestFilter {
@@ -150,10 +150,3 @@ export interface RequestFilter {
 }
 
 export const OPEN_REQUESTS: RequestFilter = { status: 'open', towerId: null, areaId: null };
-
-export function listFilterStatuses(filter: StatusFilter): RequestStatus[] {
-  if (filter === 'open') {
-    return OPEN_STATUSES;
-  }
-  return filter === 'done' ? ['resolved', 'closed'] : [filter];
-}

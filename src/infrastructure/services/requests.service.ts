@@ -6,22 +6,36 @@ import { createDocumentSource } from '../../data/live/documentSource';
 import { createListSource } from '../../data/live/listSource';
 import { createDocument } from '../../data/writes';
 import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSource';
-import {
-  listFilterStatuses,
-  type MaintenanceRequest,
-  type RequestFilter,
-  type RequestInput,
-  type StatusChange,
-  type StatusChangeResult,
+import type {
+  MaintenanceRequest,
+  RequestFilter,
+  RequestInput,
+  StatusChange,
+  StatusChangeResult,
+  StatusFilter,
 } from '../../domain/maintenance';
 import type { Membership } from '../../domain/membership';
 import type { Area } from '../../domain/property';
+import { OPEN_STATUSES } from '../../domain/requestStatus';
 import type { ResidentProfile } from '../../domain/resident';
 import type { MemberDependencies } from '../dependencies';
 import { createPhotosService } from './photos.service';
 
 /** Large enough that the managers load as one page. */
 const MANAGER_PAGE_SIZE = 100;
+
+function buildStatusConstraint(filter: StatusFilter) {
+  switch (filter) {
+    case 'open':
+      return where('status', 'in', OPEN_STATUSES);
+    case 'done':
+      return where('status', 'in', ['resolved', 'closed']);
+    case 'stillBroken':
+      return where('isStillBroken', '==', true);
+    default:
+      return where('status', '==', filter);
+  }
+}
 
 export function createRequestsService(dependencies: MemberDependencies) {
   const { client, complexId, member } = dependencies;
@@ -33,7 +47,7 @@ export function createRequestsService(dependencies: MemberDependencies) {
     watchRequests({ status, towerId, areaId }: RequestFilter): ListSource<MaintenanceRequest> {
       const filters = [
         member.role !== 'manager' && where('residentId', '==', member.userId),
-        status && where('status', 'in', listFilterStatuses(status)),
+        status && buildStatusConstraint(status),
         towerId && where('towerId', '==', towerId),
         areaId && where('areaId', '==', areaId),
       ];

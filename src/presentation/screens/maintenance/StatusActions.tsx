@@ -47,7 +47,7 @@ export function StatusActions({ requests, onMoved }: StatusActionsProps) {
     onMoved?.();
   }
 
-  function askForComment(toStatus: RequestStatus): void {
+  function openCommentSheet(toStatus: RequestStatus): void {
     const transition = { fromStatus, toStatus };
     const isSingle = requests.length === 1;
     const subject = isSingle ? 'this request' : formatCount(requests.length, 'request');
@@ -79,7 +79,7 @@ export function StatusActions({ requests, onMoved }: StatusActionsProps) {
             icon={icon}
             variant={toStatus === suggestedStatus ? 'primary' : 'outline'}
             isCompact
-            onPress={() => askForComment(toStatus)}
+            onPress={() => openCommentSheet(toStatus)}
             style={styles.button}
           />
         );

@@ -1,3 +1,4 @@
+import type { MaintenanceRequest } from '../../../domain/maintenance';
 import {
   isReopening,
   STATUS_LABELS,
@@ -43,6 +44,11 @@ const ACTIONS_BY_STATUS: Partial<Record<RequestStatus, TransitionAction>> = {
   resolved: { label: 'Mark resolved', verb: 'Resolve', icon: 'check' },
   closed: { label: 'Mark closed', verb: 'Close', icon: 'done-all' },
 };
+
+export function getRequestAppearance({ status, isStillBroken }: MaintenanceRequest): Appearance {
+  const { icon, tone } = isStillBroken ? STILL_BROKEN_BADGE : STATUS_APPEARANCE[status];
+  return { icon, tone };
+}
 
 export function getStatusBadge(status: RequestStatus): BadgeProps {
   return { label: STATUS_LABELS[status], tone: STATUS_APPEARANCE[status].tone };

@@ -1,9 +1,8 @@
 import type { MaintenanceRequest } from '../../../domain/maintenance';
 import { FORMER_RESIDENT_NAME } from '../../../domain/resident';
-import { joinDetails } from '../../../domain/text';
-import { useTowerName } from '../../hooks/useAccount';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useMemberServices } from '../../providers/contexts';
+import { useFormatResidence } from '../admin/useFormatResidence';
 
 interface Reporter {
   displayName: string;
@@ -18,10 +17,10 @@ export function useReporter({ residentId, residentTowerId, unit }: MaintenanceRe
   const { row, status } = useLiveDocument(
     useMemberServices().maintenance.watchReporter(residentId),
   );
-  const towerName = useTowerName()(residentTowerId);
+  const formatResidence = useFormatResidence();
   return {
     displayName: row?.displayName ?? (status === 'unavailable' ? FORMER_RESIDENT_NAME : 'Resident'),
-    address: joinDetails(towerName, `Unit ${unit}`),
+    address: formatResidence({ towerId: residentTowerId, unit }),
     email: row?.email ?? null,
     phone: row?.phone ?? null,
   };

@@ -20,7 +20,7 @@ function IssueSuggestion({ issue, onFollowed }: FollowProps & { issue: KnownIssu
   const colors = useColors();
   const { relation, isSaving, followIssue } = useIssueFollow(issue.id);
 
-  async function followAndLeave(): Promise<void> {
+  async function followSuggestion(): Promise<void> {
     if (await followIssue()) {
       onFollowed(issue.id);
     }
@@ -39,7 +39,7 @@ function IssueSuggestion({ issue, onFollowed }: FollowProps & { issue: KnownIssu
             variant="tonal"
             isCompact
             isLoading={isSaving}
-            onPress={followAndLeave}
+            onPress={followSuggestion}
           />
         ) : (
           <Text variant="caption" isSecondary>

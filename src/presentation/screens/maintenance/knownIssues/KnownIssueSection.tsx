@@ -44,7 +44,7 @@ function KnownIssueRow({ issue, relation }: { issue: KnownIssue; relation: Issue
 }
 
 /** The open known issues above a request list, whose heading is `nextTitle`. */
-export function KnownIssueSection({ nextTitle }: { nextTitle: string | null }) {
+export function KnownIssueSection({ nextTitle }: { nextTitle?: string }) {
   const { rows, hasMore, loadMore } = useLiveList(
     useMemberServices().maintenance.watchOpenIssues(),
   );

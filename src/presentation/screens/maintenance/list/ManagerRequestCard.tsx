@@ -17,7 +17,7 @@ import { useComplex } from '../../../hooks/useAccount';
 import { useResident } from '../../../hooks/useResident';
 import { useColors } from '../../../hooks/useTheme';
 import { useTimeContext } from '../../../hooks/useTimeContext';
-import { STATUS_APPEARANCE } from '../requestDisplay';
+import { getRequestAppearance } from '../requestDisplay';
 import { useReporter } from '../useReporter';
 import { buildRequestLabel, RequestCardContent } from './RequestCardContent';
 import type { SelectionState } from './useRequestSelection';
@@ -101,7 +101,7 @@ export const ManagerRequestCard = memo(function ManagerRequestCardView(
           isSelecting ? (
             <SelectionMark isSelected={isSelected} />
           ) : (
-            <IconTile {...STATUS_APPEARANCE[request.status]} size={LEADING_SIZE} />
+            <IconTile {...getRequestAppearance(request)} size={LEADING_SIZE} />
           )
         }
       >

@@ -6,21 +6,20 @@ import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Stack';
 import type { EmptyStateProps } from '../../../components/states/EmptyState';
 import { LiveList } from '../../../components/states/LiveList';
-import { useLiveList } from '../../../hooks/useLiveList';
+import { useFloatingAction } from '../../../hooks/useFloatingAction';
 import { TabScreen } from '../../../navigation/TabScreen';
-import { useMemberServices } from '../../../providers/contexts';
 import { KnownIssueSection } from '../knownIssues/KnownIssueSection';
 import { useAreaName } from '../useAreas';
 import { ManagerRequestCard } from './ManagerRequestCard';
 import { RequestFilterBar } from './RequestFilterBar';
 import { SelectionFooter } from './SelectionFooter';
+import { useRequestList } from './useRequestList';
 import { useRequestSelection } from './useRequestSelection';
 
 export function ManagerRequestList() {
   const { navigate } = useNavigation();
   const [filter, setFilter] = useState(OPEN_REQUESTS);
-  const source = useMemberServices().maintenance.watchRequests(filter);
-  const list = useLiveList(source);
+  const list = useRequestList(filter);
   const selection = useRequestSelection(list);
   const getAreaName = useAreaName();
   const isFiltered = !isEqual(filter, OPEN_REQUESTS);
@@ -54,21 +53,21 @@ export function ManagerRequestList() {
           icon="checklist"
           variant="text"
           isDisabled={list.rows.length === 0}
-          onPress={selection.startSelecting}
+          onPress={selection.startSelection}
         />
       </Row>
-      {!isFiltered && <KnownIssueSection nextTitle={list.rows.length > 0 ? 'Requests' : null} />}
+      {!isFiltered && <KnownIssueSection nextTitle="Requests" />}
     </Column>
   );
 
   return (
     <TabScreen
-      floatingAction={list.isEmpty || selection.isActive ? undefined : createAction}
+      floatingAction={useFloatingAction(list, selection.isActive ? undefined : createAction)}
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
       <RequestFilterBar value={filter} onChange={setFilter} />
       <LiveList
-        key={source.key}
+        key={Object.values(filter).join()}
         list={list}
         topPadding={0}
         header={!selection.isActive && header}

@@ -5,11 +5,13 @@ import { Chip, ChipBar, type Option } from '../../../components/Chips';
 import { useTowers } from '../../../hooks/useAccount';
 import { useSheet } from '../../../providers/SheetProvider';
 import { ChoiceSheet, type Choice } from '../ChoiceSheet';
+import { STILL_BROKEN_BADGE } from '../requestDisplay';
 import { useAreas } from '../useAreas';
 
 const STATUS_OPTIONS: Option<StatusFilter | null>[] = [
   { value: null, label: 'All statuses' },
   { value: 'open', label: 'Open' },
+  { value: 'stillBroken', label: STILL_BROKEN_BADGE.label },
   ...REQUEST_STATUSES.map(value => ({ value, label: STATUS_LABELS[value] })),
 ];
 

@@ -6,7 +6,7 @@ import { formatAge } from '../../../../domain/time';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { useTimeContext } from '../../../hooks/useTimeContext';
-import { STATUS_APPEARANCE } from '../requestDisplay';
+import { getRequestAppearance } from '../requestDisplay';
 import { StatusProgress } from '../StatusProgress';
 import { buildRequestLabel, RequestCardContent } from './RequestCardContent';
 
@@ -29,7 +29,7 @@ export const ResidentRequestCard = memo(function ResidentRequestCardView({
       <RequestCardContent
         request={request}
         detail={detail}
-        leading={<IconTile {...STATUS_APPEARANCE[request.status]} size={40} />}
+        leading={<IconTile {...getRequestAppearance(request)} size={40} />}
       >
         <StatusProgress status={request.status} />
       </RequestCardContent>

@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { OPEN_REQUESTS } from '../../../../domain/maintenance';
 import { ChipBar, ChipOptions, type Option } from '../../../components/Chips';
+import { ScrollContent } from '../../../components/frame/ScrollContent';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
 import { LiveList } from '../../../components/states/LiveList';
+import { useFloatingAction } from '../../../hooks/useFloatingAction';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { TabScreen } from '../../../navigation/TabScreen';
 import { useMemberServices } from '../../../providers/contexts';
 import { KnownIssueSection } from '../knownIssues/KnownIssueSection';
 import { useAreaName } from '../useAreas';
 import { ResidentRequestCard } from './ResidentRequestCard';
+import { useRequestList } from './useRequestList';
 
 type Category = 'open' | 'done' | 'all';
 
@@ -24,43 +29,55 @@ const EMPTY_TITLES: Record<Category, string> = {
   all: 'No requests yet',
 };
 
+const EMPTY_MESSAGE = 'Something broken? Tell the office, and follow the repair here.';
+
+/** The full empty state does not fit under the known issues on a small screen. */
+function KnownIssuesOnly() {
+  return (
+    <ScrollContent topPadding={0}>
+      <KnownIssueSection />
+      <Section title="Your requests">
+        <ListRow icon="handyman" title={EMPTY_TITLES.open} subtitle={EMPTY_MESSAGE} />
+      </Section>
+    </ScrollContent>
+  );
+}
+
 export function ResidentRequestList() {
   const { navigate } = useNavigation();
-  const { maintenance } = useMemberServices();
   const [category, setCategory] = useState<Category>('open');
-  const status = category === 'all' ? null : category;
-  const list = useLiveList(maintenance.watchRequests({ ...OPEN_REQUESTS, status }));
-  const knownIssues = useLiveList(maintenance.watchOpenIssues()).rows;
-  const showsKnownIssues = category === 'open' && knownIssues.length > 0;
-  // Known issues push the empty state's button off a small screen, so the floating one stays.
-  const hasFloatingButton = !list.isEmpty || showsKnownIssues;
+  const list = useRequestList({ ...OPEN_REQUESTS, status: category === 'all' ? null : category });
+  const knownIssues = useLiveList(useMemberServices().maintenance.watchOpenIssues()).rows;
+  const hasKnownIssues = category === 'open' && knownIssues.length > 0;
+  const hasOnlyKnownIssues = hasKnownIssues && list.isEmpty;
   const getAreaName = useAreaName();
   const createAction = { label: 'New request', onPress: () => navigate('RequestForm') };
+  const floatingAction = useFloatingAction(list, createAction);
 
   return (
-    <TabScreen floatingAction={hasFloatingButton ? createAction : undefined}>
+    <TabScreen floatingAction={hasOnlyKnownIssues ? createAction : floatingAction}>
       <ChipBar>
         <ChipOptions options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       </ChipBar>
-      <LiveList
-        key={category}
-        list={list}
-        topPadding={0}
-        header={
-          showsKnownIssues && (
-            <KnownIssueSection nextTitle={list.rows.length > 0 ? 'Your requests' : null} />
-          )
-        }
-        empty={{
-          icon: 'handyman',
-          title: EMPTY_TITLES[category],
-          message: 'Something broken? Tell the office, and follow the repair here.',
-          action: hasFloatingButton ? undefined : { ...createAction, icon: 'add' },
-        }}
-        renderRow={request => (
-          <ResidentRequestCard request={request} areaName={getAreaName(request.areaId)} />
-        )}
-      />
+      {hasOnlyKnownIssues ? (
+        <KnownIssuesOnly />
+      ) : (
+        <LiveList
+          key={category}
+          list={list}
+          topPadding={0}
+          header={hasKnownIssues && <KnownIssueSection nextTitle="Your requests" />}
+          empty={{
+            icon: 'handyman',
+            title: EMPTY_TITLES[category],
+            message: EMPTY_MESSAGE,
+            action: { ...createAction, icon: 'add' },
+          }}
+          renderRow={request => (
+            <ResidentRequestCard request={request} areaName={getAreaName(request.areaId)} />
+          )}
+        />
+      )}
     </TabScreen>
   );
 }

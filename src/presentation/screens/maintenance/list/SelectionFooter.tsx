@@ -7,7 +7,7 @@ import { StatusActions } from '../StatusActions';
 import type { RequestSelection } from './useRequestSelection';
 
 export function SelectionFooter({ selection }: { selection: RequestSelection }) {
-  const { requests, stopSelecting } = selection;
+  const { requests, stopSelection } = selection;
   const status = requests[0]?.status;
   return (
     <>
@@ -22,11 +22,11 @@ export function SelectionFooter({ selection }: { selection: RequestSelection }) 
           label="Select all"
           variant="text"
           isLoading={selection.isLoading}
-          onPress={selection.selectAll}
+          onPress={selection.selectAllRequests}
         />
-        <IconButton icon="close" label="Stop selecting" onPress={stopSelecting} />
+        <IconButton icon="close" label="Stop selecting" onPress={stopSelection} />
       </Row>
-      <StatusActions requests={requests} onMoved={stopSelecting} />
+      <StatusActions requests={requests} onMoved={stopSelection} />
     </>
   );
 }

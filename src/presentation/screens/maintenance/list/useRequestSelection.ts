@@ -18,9 +18,9 @@ export interface RequestSelection {
   getState(request: MaintenanceRequest): SelectionState;
   /** Keeps its identity, so that it re-renders no row. */
   toggleRequest(request: MaintenanceRequest): void;
-  selectAll(): void;
-  startSelecting(): void;
-  stopSelecting(): void;
+  selectAllRequests(): void;
+  startSelection(): void;
+  stopSelection(): void;
 }
 
 function isMovable(request: MaintenanceRequest): boolean {
@@ -60,10 +60,10 @@ export function useRequestSelection(list: LiveListResult<MaintenanceRequest>): R
 
   const toggleRequest = useCallback((request: MaintenanceRequest) => {
     setSelected(current => {
-      const peers = current?.filter(other => other.status === request.status) ?? [];
-      const others = peers.filter(other => other.id !== request.id);
-      const isAdded = others.length === peers.length && isMovable(request);
-      return isAdded ? [...others, request] : others;
+      const sameStatusRequests = current?.filter(other => other.status === request.status) ?? [];
+      const otherRequests = sameStatusRequests.filter(other => other.id !== request.id);
+      const isAdded = otherRequests.length === sameStatusRequests.length && isMovable(request);
+      return isAdded ? [...otherRequests, request] : otherRequests;
     });
   }, []);
 
@@ -75,11 +75,11 @@ export function useRequestSelection(list: LiveListResult<MaintenanceRequest>): R
       return 'selected';
     }
     const hasSameStatus = request.status === (requests[0] ?? request).status;
-    const canJoin = isMovable(request) && hasSameStatus && requests.length < maxBatchSize;
-    return canJoin ? 'unselected' : 'disabled';
+    const isSelectable = isMovable(request) && hasSameStatus && requests.length < maxBatchSize;
+    return isSelectable ? 'unselected' : 'disabled';
   }
 
-  function selectAll(): void {
+  function selectAllRequests(): void {
     const status = (requests[0] ?? rows.find(isMovable))?.status;
     setSelected(rows.filter(request => request.status === status).slice(0, maxBatchSize));
   }
@@ -90,8 +90,8 @@ export function useRequestSelection(list: LiveListResult<MaintenanceRequest>): R
     isLoading,
     getState,
     toggleRequest,
-    selectAll,
-    startSelecting: () => setSelected([]),
-    stopSelecting: () => setSelected(null),
+    selectAllRequests,
+    startSelection: () => setSelected([]),
+    stopSelection: () => setSelected(null),
   };
 }

@@ -29,7 +29,8 @@ function OptionsButton({ title, item, targetType, ownerId, ownerActions }: ItemS
   const { showActions } = useSheet();
   const { getContentActions } = useModerationActions();
   const isOwner = ownerId === userId;
-  const target = { targetType, targetId: item.id, authorId: ownerId, isHidden: item.hidden };
+  const { id: targetId, hidden: isHidden, isRemoved } = item;
+  const target = { targetType, targetId, authorId: ownerId, isHidden, isRemoved };
   const actions = isOwner ? ownerActions : getContentActions(target);
   const openMenu = () => showActions(title, actions);
   if (actions.length === 0) {
