@@ -1,6 +1,7 @@
 source 'https://rubygems.org'
 
-ruby ">= 2.6.10"
+# Expo's CocoaPods scripts call filter_map, which the Ruby 2.6 of macOS lacks.
+ruby '>= 2.7'
 
 # Exclude problematic versions of cocoapods and activesupport that causes build failures.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'

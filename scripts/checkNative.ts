@@ -19,9 +19,14 @@ const UNLINKED_PACKAGES: Record<Platform, string[]> = {
   ios: ['react-native'],
 };
 
+// Codegen leaves a directory per library in its temporary directory, so it gets one that is deleted.
+const TEMPORARY_DIRECTORY = mkdtempSync(path.join(tmpdir(), 'towerhall-native-'));
+process.on('exit', () => rmSync(TEMPORARY_DIRECTORY, { recursive: true, force: true }));
+
 function runNodeScript(scriptName: string, scriptArguments: string[]): string {
   return execFileSync(process.execPath, [require.resolve(scriptName), ...scriptArguments], {
     cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, TMPDIR: TEMPORARY_DIRECTORY, TEMP: TEMPORARY_DIRECTORY },
     encoding: 'utf8',
   });
 }
@@ -75,27 +80,23 @@ function findAutolinkingErrors(platform: Platform, packageNames: string[]): stri
 }
 
 function findCodegenErrors(platform: Platform, packageNames: string[]): string[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'towerhall-codegen-'));
-  try {
-    runNodeScript('react-native/scripts/generate-codegen-artifacts.js', [
-      ...['--path', PROJECT_DIRECTORY],
-      ...['--targetPlatform', platform],
-      ...['--outputPath', outputDirectory],
-    ]);
-    const generatedFileNames = readdirSync(outputDirectory, {
-      recursive: true,
-      encoding: 'utf8',
-    }).map(filePath => path.basename(filePath));
-    const errors = packageNames
-      .filter(packageName => {
-        const specName = readManifest(getPackageDirectory(packageName)).codegenConfig?.name;
-        return specName && !generatedFileNames.includes(`${specName}.h`);
-      })
-      .map(packageName => `Codegen wrote no header: platform=${platform}, package=${packageName}`);
-    return platform === 'ios' ? [...errors, ...findProviderErrors(outputDirectory)] : errors;
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
+  const outputDirectory = path.join(TEMPORARY_DIRECTORY, platform);
+  runNodeScript('react-native/scripts/generate-codegen-artifacts.js', [
+    ...['--path', PROJECT_DIRECTORY],
+    ...['--targetPlatform', platform],
+    ...['--outputPath', outputDirectory],
+  ]);
+  const generatedFileNames = readdirSync(outputDirectory, {
+    recursive: true,
+    encoding: 'utf8',
+  }).map(filePath => path.basename(filePath));
+  const errors = packageNames
+    .filter(packageName => {
+      const specName = readManifest(getPackageDirectory(packageName)).codegenConfig?.name;
+      return specName && !generatedFileNames.includes(`${specName}.h`);
+    })
+    .map(packageName => `Codegen wrote no header: platform=${platform}, package=${packageName}`);
+  return platform === 'ios' ? [...errors, ...findProviderErrors(outputDirectory)] : errors;
 }
 
 /** The unpatched date picker registers a module provider that fails when the iOS app launches. */
