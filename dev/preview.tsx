@@ -1,5 +1,4 @@
-// The icon font loads through expo-font, which must be imported first.
-import 'expo-font';
+import { loadAsync as loadFont } from 'expo-font';
 import { browserSessionPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { AppRegistry, useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { App } from '../App';
 import { createDependencies } from '../src/infrastructure/dependencies';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserDevice } from './browser/createBrowserDevice';
+import { enableFontScale } from './browser/fontScale';
 import { createEmulatorClient } from './emulatorClient';
 import { DEMO_COMPLEX_ID } from './environment';
 import { TestLoginPicker } from './TestLoginPicker';
@@ -52,5 +52,11 @@ function PreviewRoot() {
   );
 }
 
+// A phone has the icon font in its app bundle.
+loadFont(
+  'MaterialIcons-Regular',
+  require('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf'),
+);
+enableFontScale();
 AppRegistry.registerComponent('Towerhall', () => PreviewRoot);
 AppRegistry.runApplication('Towerhall', { rootTag: document.getElementById('root') });

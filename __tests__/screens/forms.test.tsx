@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { FakeMediaStore } from '../../dev/FakeMediaStore';
 import { SPACING } from '../../src/presentation/constants/layout';
@@ -47,20 +48,56 @@ describe('when several fields are invalid', () => {
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Enter a title.']]);
   });
+});
 
-  it('scrolls to the first invalid field', async () => {
-    const fieldTop = 300;
-    View.prototype.measureLayout.mockImplementationOnce((_parent, onMeasured) =>
-      onMeasured(0, fieldTop),
+describe('scrolling', () => {
+  const FIELD_TOP = 900;
+  const FIELD_HEIGHT = 100;
+  const { scrollTo } = ScrollView.prototype;
+  const { measureLayout } = View.prototype;
+
+  function resizeViewport(height) {
+    fireEvent(app.getByLabelText('Title'), 'layout', { nativeEvent: { layout: { height } } });
+  }
+
+  /** Waits for the offset that shows the field at the bottom of the viewport. */
+  function waitForScrollToField(viewportHeight) {
+    const expectedOffset = FIELD_TOP + FIELD_HEIGHT + SPACING.lg - viewportHeight;
+    return waitUntil(() => scrollTo.mock.lastCall?.[0].y === expectedOffset);
+  }
+
+  beforeEach(() => {
+    scrollTo.mockClear();
+    measureLayout.mockImplementation((_parent, onMeasured) =>
+      onMeasured(0, FIELD_TOP, 390, FIELD_HEIGHT),
     );
+    resizeViewport(600);
+  });
+
+  afterEach(() => measureLayout.mockReset());
+
+  it('reveals an invalid field after a refused submit', async () => {
+    await app.fill('Title', '');
 
     await app.press('Publish');
 
-    await waitUntil(() => ScrollView.prototype.scrollTo.mock.calls.length > 0);
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
-      y: fieldTop - SPACING.lg,
-      animated: true,
-    });
+    await waitForScrollToField(600);
+  });
+
+  it('keeps the focused field above the keyboard', async () => {
+    fireEvent(app.getByLabelText('Message'), 'focus');
+
+    resizeViewport(300);
+
+    await waitForScrollToField(300);
+  });
+
+  it('reveals the notice of a denied permission', async () => {
+    app.device.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+
+    await app.press('Add photo from camera');
+
+    await waitForScrollToField(600);
   });
 });
 

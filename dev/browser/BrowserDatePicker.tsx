@@ -8,7 +8,7 @@ const INPUT_STYLE = { padding: 12, fontSize: 16 };
 export function BrowserDatePicker({ title, maximumDate, onCancel, ...props }: DatePickerProps) {
   const [date, setDate] = useState(props.date);
   return (
-    <BottomSheet title={title} contentKey={0} isOpen onRequestClose={onCancel} onClosed={onCancel}>
+    <BottomSheet title={title} contentKey={0} isOpen onClose={onCancel} onClosed={onCancel}>
       <input
         type="date"
         aria-label={title}

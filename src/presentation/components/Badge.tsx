@@ -16,7 +16,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
   const { fill, text } = useColors().tones[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
+      {icon && <Icon name={icon} size={14} isInline color={text} />}
       <Text variant="badge" color={text} style={styles.label}>
         {label}
       </Text>

@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const CHIP_HEIGHT = 36;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -24,7 +26,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
   const textColor = isSelected ? colors.onPrimary : colors.text;
   const appearance = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.divider };
+    : { backgroundColor: colors.surface, borderColor: colors.chipBorder };
   return (
     <Touchable
       role={role}
@@ -34,11 +36,13 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
       style={styles.target}
     >
       <View style={[styles.chip, appearance]}>
-        {role === 'checkbox' && isSelected && <Icon name="check" size={16} color={textColor} />}
-        <Text color={textColor} numberOfLines={1} style={styles.label}>
+        {role === 'checkbox' && isSelected && (
+          <Icon name="check" size={16} isInline color={textColor} />
+        )}
+        <Text color={textColor} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={18} color={textColor} />}
+        {trailingIcon && <Icon name={trailingIcon} size={18} isInline color={textColor} />}
       </View>
     </Touchable>
   );
@@ -83,16 +87,16 @@ export function ChipOptions<Value>({ options, value, onChange }: ChipOptionsProp
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', paddingVertical: (TOUCH_TARGET - CHIP_HEIGHT) / 2 },
   chip: {
-    minHeight: 36,
+    minHeight: CHIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: 2,
     borderWidth: 1,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/text';
 import type { Tone } from '../constants/colors';
 import { SPACING } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useColors } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -30,9 +31,10 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 function RowContent({ title, subtitle, icon, tone }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <Column isFlexible>
         <Text>{title}</Text>
         {subtitle ? (

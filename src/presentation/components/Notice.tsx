@@ -28,7 +28,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   useScreenReaderMessage(tone === 'error' ? message : null);
   return (
     <Row gap="md" align="flex-start" style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={text} />
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} isInline color={text} />
       <Column isFlexible>
         <Text color={text} role={tone === 'error' ? 'alert' : undefined} style={styles.message}>
           {message}
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -11,6 +11,7 @@ export interface Palette {
   background: string;
   surface: string;
   divider: string;
+  chipBorder: string;
   fieldBorder: string;
   text: string;
   secondaryText: string;
@@ -32,6 +33,7 @@ export const LIGHT_PALETTE: Palette = {
   background: '#F1F5F9',
   surface: '#FFFFFF',
   divider: '#E2E8F0',
+  chipBorder: '#CBD5E1',
   fieldBorder: '#8391A7',
   text: '#0F172A',
   secondaryText: '#526175',
@@ -54,6 +56,7 @@ export const DARK_PALETTE: Palette = {
   background: '#0F172A',
   surface: '#1E293B',
   divider: '#334155',
+  chipBorder: '#475569',
   fieldBorder: '#74839A',
   text: '#F1F5F9',
   secondaryText: '#A3B1C6',

@@ -1,11 +1,18 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// The setting is read asynchronously. Without its last value, an animation would start on each mount.
+let lastIsReduced = false;
+
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
+  const [isReduced, setIsReduced] = useState(lastIsReduced);
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    function updateSetting(isEnabled: boolean): void {
+      lastIsReduced = isEnabled;
+      setIsReduced(isEnabled);
+    }
+    AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
     return () => subscription.remove();
   }, []);
   return isReduced;

@@ -19,7 +19,6 @@ import type { TabName } from './types';
 
 /** Below this width, the largest title does not fit beside a manager's four buttons. */
 const WIDE_HEADER_WIDTH = 400;
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 function TabHeader() {
   const { navigate } = useNavigation();
@@ -30,14 +29,21 @@ function TabHeader() {
   return (
     <Row style={styles.header}>
       <Column isFlexible>
-        <Text variant="caption" isSecondary {...TEXT_PROPS}>
+        <Text
+          variant="caption"
+          isSecondary
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {useComplex().name}
         </Text>
         <Text
           role="heading"
           variant={isNarrow ? 'heading' : 'title'}
+          numberOfLines={1}
+          // The longest title already fills the space beside the buttons.
+          allowFontScaling={false}
           adjustsFontSizeToFit
-          {...TEXT_PROPS}
         >
           {title}
         </Text>

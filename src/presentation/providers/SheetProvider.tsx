@@ -1,4 +1,5 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { BottomSheet } from '../components/sheets/BottomSheet';
 import { ActionList, type SheetAction } from '../components/sheets/ActionList';
 import { Confirmation, type ConfirmationOptions } from '../components/sheets/Confirmation';
@@ -30,6 +31,8 @@ export function SheetProvider({ children }: { children: ReactNode }) {
     const closeSheet = () => setSheet(current => current && { ...current, isOpen: false });
 
     function openSheet(title: string, content: ReactNode): void {
+      // A sheet avoids only a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       lastKey += 1;
       setSheet({ key: lastKey, title, content, isOpen: true });
     }
@@ -58,7 +61,7 @@ export function SheetProvider({ children }: { children: ReactNode }) {
           title={sheet.title}
           contentKey={sheet.key}
           isOpen={sheet.isOpen}
-          onRequestClose={controller.closeSheet}
+          onClose={controller.closeSheet}
           onClosed={() => setSheet(null)}
         >
           {sheet.content}

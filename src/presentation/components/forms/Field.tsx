@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { FieldHandle } from '../../hooks/useForm';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
@@ -22,6 +22,8 @@ export interface FieldProps extends FieldErrorProps {
   hint?: string;
   /** Focuses the field's text input. A field without one closes the keyboard instead. */
   focusInput?(): void;
+  /** Keeps the field in view while the keyboard or the footer takes space from it. */
+  isKeptInView?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +31,7 @@ function ErrorLine({ message }: { message: string }) {
   const color = useColors().tones.error.text;
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name="error" size={17} color={color} />
+      <Icon name="error" size={17} isInline color={color} />
       <Text role="alert" variant="caption" color={color} style={styles.flexible}>
         {message}
       </Text>
@@ -45,9 +47,15 @@ export function FieldError({ message }: { message: string }) {
 
 /** A label above a control, and its hint or error below. */
 export function Field(props: FieldProps) {
-  const { label, annotation, hint, error, ref, focusInput = Keyboard.dismiss, children } = props;
+  const { label, annotation, hint, error, ref, isKeptInView, children } = props;
+  const { focusInput = Keyboard.dismiss } = props;
   const view = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
+  useEffect(() => {
+    if (isKeptInView) {
+      scrollIntoView(view.current);
+    }
+  }, [isKeptInView, scrollIntoView]);
   useImperativeHandle(ref, () => ({
     focus: () => {
       focusInput();

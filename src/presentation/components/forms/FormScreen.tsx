@@ -6,6 +6,7 @@ import { Header } from '../frame/Header';
 import { Screen } from '../frame/Screen';
 import { ScrollContent } from '../frame/ScrollContent';
 import { IconButton } from '../IconButton';
+import { DISCARD_MESSAGE, DISCARD_TITLE } from '../sheets/DiscardGuard';
 import { SubmitButton } from './SubmitButton';
 
 const DRAFT_SUBTITLES: Record<FormStatus['draftStatus'], string | undefined> = {
@@ -32,7 +33,7 @@ export function FormScreen(props: FormScreenProps) {
   function confirmDiscard(sheetTitle: string, discard: () => void): void {
     confirmAction({
       title: sheetTitle,
-      message: "What you entered here won't be kept.",
+      message: DISCARD_MESSAGE,
       confirmLabel: 'Discard',
       isDestructive: true,
       worksOffline: true,
@@ -44,7 +45,7 @@ export function FormScreen(props: FormScreenProps) {
     const leaveScreen = () => navigation.dispatch(data.action);
     // A successful submit leaves before the next render can lift the guard.
     if (form.hasUnsavedChanges()) {
-      confirmDiscard('Discard your changes?', leaveScreen);
+      confirmDiscard(DISCARD_TITLE, leaveScreen);
     } else {
       leaveScreen();
     }

@@ -1,6 +1,7 @@
 import { useIsOffline } from '../../hooks/useConnection';
 import type { FormStatus } from '../../hooks/useForm';
 import { Button, type ButtonProps } from '../Button';
+import { useDiscardGuard } from '../sheets/DiscardGuard';
 import { Column } from '../Stack';
 import { SubmitNotice } from './SubmitNotice';
 
@@ -12,6 +13,7 @@ interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'ico
 /** A form's primary button, under the reason that it cannot be sent or that it failed. */
 export function SubmitButton({ form, isLoading, ...button }: SubmitButtonProps) {
   const isOffline = useIsOffline();
+  useDiscardGuard(form.hasUnsavedChanges);
   return (
     <Column gap="sm">
       <SubmitNotice submitError={form.submitError} />

@@ -30,6 +30,7 @@ export function TextField(props: TextFieldProps) {
     <Field
       ref={ref}
       focusInput={() => textInput.current?.focus()}
+      isKeptInView={isFocused}
       label={input.label}
       annotation={formatLengthCounter(input.value, lengthLimit) ?? annotation}
       hint={hint}

@@ -41,6 +41,6 @@ export function Header({ title, subtitle, leading = 'back', trailing }: HeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, paddingHorizontal: SPACING.sm },
+  header: { minHeight: 52, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   side: { minWidth: TOUCH_TARGET },
 });

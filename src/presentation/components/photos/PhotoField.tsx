@@ -49,6 +49,7 @@ export function PhotoField({ uris, maxCount, onChange, hasCover, ...field }: Pho
   return (
     <Field
       {...field}
+      isKeptInView={picker.deniedSource !== null}
       label="Photos"
       annotation={`${uris.length} of ${maxCount}`}
       hint={canChooseCover ? 'Tap a photo to make it the cover.' : undefined}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { formatClockTime, formatDay } from '../../../domain/time';
 import { GUTTER, SPACING } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -16,7 +17,12 @@ function Bar({ message }: { message: string }) {
   return (
     <Row gap="sm" justify="center" style={[styles.bar, { backgroundColor: fill }]}>
       <Icon name="cloud-off" size={16} color={text} />
-      <Text variant="caption" color={text} style={styles.message}>
+      <Text
+        variant="caption"
+        color={text}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </Row>
