@@ -23,7 +23,7 @@ export function getPortOffset(): number {
   return Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
 }
 
-export function getPorts(): Ports {
-  const entries = Object.entries(BASE_PORTS).map(([name, port]) => [name, port + getPortOffset()]);
+export function getPorts(portOffset = getPortOffset()): Ports {
+  const entries = Object.entries(BASE_PORTS).map(([name, port]) => [name, port + portOffset]);
   return Object.fromEntries(entries);
 }

@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { DEMO_PROJECT_ID, getPorts, HANDLER_PROJECT_ID } from '../../dev/environment';
+import {
+  DEMO_PROJECT_ID,
+  getPortOffset,
+  getPorts,
+  HANDLER_PROJECT_ID,
+} from '../../dev/environment';
 
 interface IndexField {
   fieldPath: string;
@@ -43,8 +48,8 @@ export function findMissingIndexes(
   );
 }
 
-async function fetchUsedIndexes(projectId: string): Promise<CompositeIndex[]> {
-  const projectUrl = `http://127.0.0.1:${getPorts().firestore}/emulator/v1/projects/${projectId}`;
+async function fetchUsedIndexes(port: number, projectId: string): Promise<CompositeIndex[]> {
+  const projectUrl = `http://127.0.0.1:${port}/emulator/v1/projects/${projectId}`;
   const response = await fetch(
     `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );
@@ -60,10 +65,13 @@ async function fetchUsedIndexes(projectId: string): Promise<CompositeIndex[]> {
 }
 
 /** The emulator enforces no index, so this compares the queries that ran with the declared ones. */
-export async function checkCompositeIndexes(): Promise<boolean> {
+export async function checkCompositeIndexes(portOffsets = [getPortOffset()]): Promise<boolean> {
   const { indexes } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+  const ports = portOffsets.map(portOffset => getPorts(portOffset).firestore);
   const usedIndexes = await Promise.all(
-    [DEMO_PROJECT_ID, HANDLER_PROJECT_ID].map(fetchUsedIndexes),
+    ports.flatMap(port =>
+      [DEMO_PROJECT_ID, HANDLER_PROJECT_ID].map(projectId => fetchUsedIndexes(port, projectId)),
+    ),
   );
   const missingIndexes = findMissingIndexes(usedIndexes.flat(), indexes);
   for (const index of missingIndexes) {

@@ -46,10 +46,16 @@ export async function startService(options: ServiceOptions): Promise<void> {
 
 /** Runs a program in the foreground, and resolves to its exit code. */
 export async function runProgram(program: string, args: string[]): Promise<number> {
-  const child = spawn(program, args, { stdio: 'inherit' });
+  // Detached, so that the program and its workers form a process group that one signal ends.
+  const child = spawn(program, args, { detached: true, stdio: 'inherit' });
   addCleanup(async () => {
-    child.kill();
+    if (child.pid && child.exitCode === null && child.signalCode === null) {
+      process.kill(-child.pid, 'SIGTERM');
+    }
   });
-  const [exitCode] = await once(child, 'exit');
-  return exitCode ?? 1;
+  const [exitCode, signal] = await once(child, 'exit');
+  if (signal) {
+    await exitCommand(1);
+  }
+  return exitCode;
 }
