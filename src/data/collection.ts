@@ -5,12 +5,10 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase/firestore';
+import type { Schema } from 'yup';
+import { castRow } from '../domain/schema';
 import { convertTimestamps } from '../domain/timestamps';
 import type { FirebaseClient } from './firebaseClient';
-
-interface RowSchema<Row> {
-  validateSync(value: unknown, options: { stripUnknown: boolean }): Row;
-}
 
 /** A Firestore collection and the converter that types its documents. */
 export interface Collection<Row> {
@@ -22,15 +20,8 @@ export interface Collection<Row> {
   parseSnapshot(snapshot: DocumentSnapshot): Row | null;
 }
 
-export function defineCollection<Row>(name: string, schema: RowSchema<Row>): Collection<Row> {
-  function parseRow(value: unknown): Row | null {
-    try {
-      return schema.validateSync(value, { stripUnknown: true });
-    } catch {
-      return null;
-    }
-  }
-
+export function defineCollection<Row>(name: string, schema: Schema<Row>): Collection<Row> {
+  const parseRow = (value: unknown) => castRow(schema, value);
   return {
     name,
     getReference: client => collection(client.firestore, name),

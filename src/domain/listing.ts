@@ -42,7 +42,7 @@ export const listingSchema = defineDocument({
   description: field.text,
   type: field.oneOf(LISTING_TYPES),
   priceMinor: number().nullable().default(null),
-  currency: field.text.matches(/^[A-Z]{3}$/),
+  currency: field.matching(/^[A-Z]{3}$/),
   tradeWish: field.optionalText,
   condition: field.oneOf(LISTING_CONDITIONS),
   /** The first is the cover. */

@@ -21,7 +21,7 @@ export const LOST_FOUND_STATUSES = ['open', 'resolved'] as const;
 export type LostFoundStatus = (typeof LOST_FOUND_STATUSES)[number];
 
 /** `YYYY-MM-DD`. It is not an instant, so no time zone can move it to another day. */
-const calendarDateSchema = field.text.matches(/^\d{4}-\d{2}-\d{2}$/, 'Choose a date.');
+const calendarDateSchema = field.matching(/^\d{4}-\d{2}-\d{2}$/).typeError('Choose a date.');
 
 export const lostFoundItemSchema = defineDocument({
   posterId: field.text,

@@ -64,7 +64,7 @@ export const maintenanceRequestSchema = defineDocument({
 });
 export type MaintenanceRequest = InferType<typeof maintenanceRequestSchema>;
 
-const optionalStatus = string<RequestStatus>().oneOf(REQUEST_STATUSES).nullable().default(null);
+const optionalStatus = field.oneOf(REQUEST_STATUSES).nullable().default(null);
 
 export const requestEventSchema = defineDocument({
   requestId: field.text,

@@ -21,7 +21,9 @@ const contentFields = {
   authorId: field.text,
   text: field.text,
   /** The author's claim. A mention counts only if its user is in `mentionUserIds`. */
-  mentions: mentionListSchema,
+  mentions: array(object({ userId: field.text, start: field.integer, end: field.integer })).default(
+    [],
+  ),
   /** Written by the server. */
   mentionUserIds: field.textList,
   hidden: field.flag,

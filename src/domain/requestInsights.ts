@@ -22,9 +22,9 @@ const monthFiguresSchema = object({
 export type MonthFigures = InferType<typeof monthFiguresSchema>;
 
 function defineScopeMap<Value>(valueSchema: Schema<Value>) {
-  return mixed<Record<string, Value>>()
-    .defined()
-    .test('values', scopes => Object.values(scopes).every(value => valueSchema.isValidSync(value)));
+  return mixed((scopes): scopes is Record<string, Value> =>
+    Object.values(scopes).every(value => valueSchema.isValidSync(value)),
+  ).defined();
 }
 
 export const requestSummarySchema = defineDocument({

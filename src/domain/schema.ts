@@ -1,6 +1,6 @@
-import { array, boolean, number, object, string, type ObjectShape } from 'yup';
+import { array, boolean, mixed, number, object, string, type ObjectShape, type Schema } from 'yup';
 
-/** Field types of stored documents. They check the shape only; input schemas check the limits. */
+/** Field types of stored documents. They check the type only; input schemas check the limits. */
 export const field = {
   text: string().defined(),
   optionalText: string().nullable().default(null),
@@ -11,11 +11,25 @@ export const field = {
   time: number().defined(),
   optionalTime: number().nullable().default(null),
   oneOf: <Value extends string>(values: readonly Value[]) =>
-    string<Value>().oneOf(values).defined(),
+    mixed((value): value is Value => values.includes(value)).defined(),
+  matching: (pattern: RegExp) =>
+    mixed((value): value is string => typeof value === 'string' && pattern.test(value)).defined(),
 };
 
 export function defineDocument<Shape extends ObjectShape>(shape: Shape) {
   return object({ id: field.text, complexId: field.text, ...shape });
+}
+
+/**
+ * Returns null for a malformed row. `cast` checks types and applies defaults at a fraction of the
+ * cost of `validateSync`, but runs no tests, so a document's schema must not depend on any.
+ */
+export function castRow<Row>(schema: Schema<Row>, value: unknown): Row | null {
+  try {
+    return schema.cast(value, { stripUnknown: true });
+  } catch {
+    return null;
+  }
 }
 
 export const idSchema = string()
