@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import type { Role } from '../../domain/membership';
 import { FORMER_RESIDENT_NAME } from '../../domain/resident';
 import { useMemberSession } from '../providers/contexts';
-import { getRetryDelay } from '../store/live/liveQuery';
 import { useTowerName, useUser } from './useAccount';
 import { useIsOffline } from './useConnection';
 
@@ -17,9 +16,6 @@ export interface Resident {
 export function useResident(userId: string): Resident {
   const { residents, member } = useMemberSession();
   const profile = useStore(residents, state => state.profiles[userId]);
-  const failureCount = useStore(residents, state =>
-    profile === undefined ? state.failureCount : 0,
-  );
   const user = useUser();
   const getTowerName = useTowerName();
   const isOffline = useIsOffline();
@@ -30,15 +26,6 @@ export function useResident(userId: string): Resident {
       residents.getState().requestProfile(userId);
     }
   }, [residents, userId, isSelf, isOffline]);
-
-  useEffect(() => {
-    if (failureCount === 0 || isOffline || isSelf) {
-      return undefined;
-    }
-    const requestAgain = () => residents.getState().requestProfile(userId);
-    const timer = setTimeout(requestAgain, getRetryDelay(failureCount));
-    return () => clearTimeout(timer);
-  }, [residents, userId, isSelf, isOffline, failureCount]);
 
   const known = isSelf ? { ...member, displayName: user.displayName } : profile;
   if (known) {

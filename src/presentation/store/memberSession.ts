@@ -18,16 +18,18 @@ export function createMemberSession(
   const cache = storage.memberCache;
   const live = createLiveRegistry({ cache, connection, getNow: services.clock.getNow });
   const outbox = createOutboxStore(memberServices.conversations, storage.drafts, connection);
+  const residents = createResidentsStore(memberServices.residents, cache);
   return {
     member,
     services: memberServices,
     live,
     outbox,
+    residents,
     activity: createActivityStore(),
-    residents: createResidentsStore(memberServices.residents, cache),
     dispose: (): void => {
       live.dispose();
       outbox.dispose();
+      residents.getState().dispose();
     },
   };
 }

@@ -1,32 +1,31 @@
-import { array } from 'yup';
 import { createStore, type StoreApi } from 'zustand';
 import type { StorageBucket } from '../../data/storage/storageBucket';
 import { residentProfileSchema, type ResidentProfile } from '../../domain/resident';
+import { castRow } from '../../domain/schema';
 import { MINUTE_MS } from '../../domain/time';
 import type { MemberServices } from '../../infrastructure/services/createServices';
+import { getRetryDelay } from './live/liveQuery';
 
 const CACHE_KEY = 'residentProfiles';
 const MAX_CACHED_PROFILE_COUNT = 500;
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
-const cacheSchema = array(residentProfileSchema).defined();
 
 export interface ResidentsState {
   /** Null for a user who is no longer a member; absent until loaded. */
   profiles: Record<string, ResidentProfile | null>;
-  /** Changes after each failed request, so that whoever still needs a profile asks again. */
-  failureCount: number;
-  /** Loads the profile, in one batch with the others that this render requests. */
+  /** Loads the profile in one batch with the others that this render requests, and retries a failure. */
   requestProfile(userId: string): void;
   storeProfiles(profiles: Record<string, ResidentProfile | null>): void;
+  dispose(): void;
 }
 
 export type ResidentsStore = StoreApi<ResidentsState>;
 
 function readCachedProfiles(cache: StorageBucket): ResidentsState['profiles'] {
-  const profiles = cache.read(CACHE_KEY);
-  return cacheSchema.isValidSync(profiles, { strict: true })
-    ? Object.fromEntries(profiles.map(profile => [profile.id, profile]))
-    : {};
+  const cachedRows = cache.read(CACHE_KEY);
+  const rows = Array.isArray(cachedRows) ? cachedRows : [];
+  const profiles = rows.flatMap(row => castRow(residentProfileSchema, row) ?? []);
+  return Object.fromEntries(profiles.map(profile => [profile.id, profile]));
 }
 
 export function createResidentsStore(
@@ -35,24 +34,45 @@ export function createResidentsStore(
 ): ResidentsStore {
   const requestTimes = new Map<string, number>();
   let queuedIds: string[] = [];
+  const failedIds = new Set<string>();
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isDisposed = false;
 
   return createStore<ResidentsState>((set, get) => {
+    function retryFailedProfiles(): void {
+      failedIds.forEach(userId => get().requestProfile(userId));
+      failedIds.clear();
+    }
+
+    function handleFailure(userIds: string[]): void {
+      for (const userId of userIds) {
+        requestTimes.delete(userId);
+        failedIds.add(userId);
+      }
+      failureCount += 1;
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(retryFailedProfiles, getRetryDelay(failureCount));
+    }
+
     async function fetchQueuedProfiles(): Promise<void> {
       const userIds = queuedIds;
       queuedIds = [];
-      try {
-        const profiles = await residents.fetchProfiles(userIds);
-        const entries = userIds.map(id => [id, profiles.find(other => other.id === id) ?? null]);
-        get().storeProfiles(Object.fromEntries(entries));
-      } catch {
-        userIds.forEach(userId => requestTimes.delete(userId));
-        set({ failureCount: get().failureCount + 1 });
+      const profiles = await residents.fetchProfiles(userIds).catch(() => null);
+      if (isDisposed) {
+        return;
       }
+      if (!profiles) {
+        handleFailure(userIds);
+        return;
+      }
+      failureCount = 0;
+      const entries = userIds.map(id => [id, profiles.find(other => other.id === id) ?? null]);
+      get().storeProfiles(Object.fromEntries(entries));
     }
 
     return {
       profiles: readCachedProfiles(cache),
-      failureCount: 0,
       requestProfile: userId => {
         if (Date.now() - (requestTimes.get(userId) ?? 0) < REFRESH_INTERVAL_MS) {
           return;
@@ -67,6 +87,10 @@ export function createResidentsStore(
         set({ profiles });
         const currentMembers = Object.values(profiles).filter(profile => profile !== null);
         cache.write(CACHE_KEY, currentMembers.slice(-MAX_CACHED_PROFILE_COUNT));
+      },
+      dispose: () => {
+        isDisposed = true;
+        clearTimeout(retryTimer);
       },
     };
   });
