@@ -1,16 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useIsOffline } from '../../hooks/useConnection';
 import type { LiveListResult } from '../../hooks/useLiveList';
+import { useLoadMore } from '../../hooks/useLoadMore';
 import { useColors } from '../../hooks/useTheme';
 import type { Identified } from '../../store/live/liveRegistry';
 import { useBottomClearance } from '../frame/Screen';
 import { ScrollContent } from '../frame/ScrollContent';
-import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { ErrorState } from './ErrorState';
-import { CardSkeletons } from './Skeleton';
+import type { EmptyStateProps } from './EmptyState';
+import { ListPlaceholder } from './ListPlaceholder';
 
 const ROW_GAP = SPACING.md;
 /** Within this distance of the top, a new first row scrolls into view. */
@@ -43,29 +43,18 @@ export function LiveList<Row extends Identified>(props: LiveListProps<Row>) {
   const isOffline = useIsOffline();
   const bottomClearance = useBottomClearance();
   const [isPulled, setIsPulled] = useState(false);
-  const [endRowCount, setEndRowCount] = useState<number | null>(null);
-  const { rows, hasMore, isLive, isLoadingMore, loadMore } = list;
-
-  // The end can be reached while the rows are still cached ones, and a filter can hide a whole page.
-  const needsMore = rows.length === 0 || rows.length === endRowCount;
-  useEffect(() => {
-    if (needsMore && hasMore && isLive && !isLoadingMore) {
-      loadMore();
-    }
-  }, [needsMore, hasMore, isLive, isLoadingMore, loadMore]);
+  const handleEndReached = useLoadMore(list);
+  const { rows, isLive, isLoadingMore } = list;
 
   if (isPulled && (isLive || isOffline)) {
     setIsPulled(false);
   }
 
   if (rows.length === 0) {
-    const isLoading = list.status === 'loading' || hasMore;
-    const hasFailed = list.status === 'error' || (isLoading && isOffline);
     return (
       <ScrollContent topPadding={topPadding}>
         {header}
-        {hasFailed && <ErrorState onRetry={list.refresh} />}
-        {!hasFailed && (isLoading ? (skeleton ?? <CardSkeletons />) : <EmptyState {...empty} />)}
+        <ListPlaceholder list={list} empty={empty} skeleton={skeleton} />
       </ScrollContent>
     );
   }
@@ -77,7 +66,7 @@ export function LiveList<Row extends Identified>(props: LiveListProps<Row>) {
       data={rows}
       keyExtractor={getRowKey}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
-      onEndReached={() => setEndRowCount(rows.length)}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

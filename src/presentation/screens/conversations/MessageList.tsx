@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ScrollContent } from '../../components/frame/ScrollContent';
 import { Column } from '../../components/Stack';
-import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
+import type { EmptyStateProps } from '../../components/states/EmptyState';
+import { ListPlaceholder } from '../../components/states/ListPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
 import { useIsOffline } from '../../hooks/useConnection';
 import type { LiveListResult } from '../../hooks/useLiveList';
+import { useLoadMore } from '../../hooks/useLoadMore';
 import { useColors } from '../../hooks/useTheme';
 import { DaySeparator } from './DaySeparator';
 import { useScrollToNewest } from './useScrollToNewest';
@@ -47,17 +48,6 @@ function MessageSkeletons() {
   );
 }
 
-function ListPlaceholder({ list, empty }: Pick<MessageListProps, 'list' | 'empty'>) {
-  const isOffline = useIsOffline();
-  if (list.status === 'ready') {
-    return <EmptyState {...empty} />;
-  }
-  if (list.status === 'error' || isOffline) {
-    return <ErrorState onRetry={list.refresh} />;
-  }
-  return <MessageSkeletons />;
-}
-
 function ListStart({ list, introduction }: Pick<MessageListProps, 'list' | 'introduction'>) {
   const colors = useColors();
   const isOffline = useIsOffline();
@@ -80,24 +70,15 @@ function ListStart({ list, introduction }: Pick<MessageListProps, 'list' | 'intr
 
 /** Messages in reading order with day separators. Earlier pages load at the top. */
 export function MessageList({ list, renderMessage, empty, introduction }: MessageListProps) {
-  const { rows, hasMore, isLive, isLoadingMore, loadMore } = list;
+  const { rows } = list;
   const messages = useMemo(() => [...rows].reverse(), [rows]);
-  const oldestId = messages[0]?.id;
-  const [reachedId, setReachedId] = useState<string | null>(null);
+  const handleStartReached = useLoadMore(list);
   const scrollProps = useScrollToNewest(rows[0]);
 
-  // The top can be reached while the messages are still cached ones.
-  const needsMore = reachedId === oldestId && hasMore && isLive && !isLoadingMore;
-  useEffect(() => {
-    if (needsMore) {
-      loadMore();
-    }
-  }, [needsMore, loadMore]);
-
-  if (!oldestId) {
+  if (rows.length === 0) {
     return (
       <ScrollContent>
-        <ListPlaceholder list={list} empty={empty} />
+        <ListPlaceholder list={list} empty={empty} skeleton={<MessageSkeletons />} />
       </ScrollContent>
     );
   }
@@ -114,7 +95,7 @@ export function MessageList({ list, renderMessage, empty, introduction }: Messag
         </View>
       )}
       maintainVisibleContentPosition={FOLLOW_NEW_MESSAGES}
-      onStartReached={() => setReachedId(oldestId)}
+      onStartReached={handleStartReached}
       onStartReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message } from '../../../domain/conversation';
@@ -39,12 +39,14 @@ export function useThreadMessages(conversationId: string): LiveListResult<Thread
     }
   }, [outbox, conversationId, isLive]);
 
+  // Deferred, so that the write leaves before the list renders its bubble.
+  const shownEntries = useDeferredValue(entries);
   const rows = useMemo(() => {
-    const outgoingMessages = entries
+    const outgoingMessages = shownEntries
       .filter(entry => !messages.some(row => row.id === entry.id))
       .map(entry => ({ ...entry, senderId: member.userId, createdAt: entry.queuedAt }));
     return [...outgoingMessages.reverse(), ...messages];
-  }, [entries, messages, member]);
+  }, [shownEntries, messages, member]);
 
   return { ...list, rows };
 }
