@@ -10,7 +10,9 @@ interface TextFiber {
 
 /** Runs in the page. Returns CSS rules, since React would overwrite an inline style. */
 function buildScaledRules(fontScale: number): string[] {
-  const elements = [...document.querySelectorAll<HTMLElement>('body [dir], input, textarea')];
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('body [dir], body [dir] *, input, textarea'),
+  ];
   return elements.map((element, index) => {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
     let scale = 1;

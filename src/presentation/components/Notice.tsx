@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
 import { useColors } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -25,10 +26,11 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   const { fill, text } = useColors().tones[tone];
+  const isLargeText = useIsLargeText();
   useScreenReaderMessage(tone === 'error' ? message : null);
   return (
     <Row gap="md" align="flex-start" style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} isInline color={text} />
+      {!isLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} isInline color={text} />}
       <Column isFlexible>
         <Text color={text} role={tone === 'error' ? 'alert' : undefined} style={styles.message}>
           {message}

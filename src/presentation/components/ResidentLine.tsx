@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../domain/text';
+import { SPACING } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useResident } from '../hooks/useResident';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
@@ -17,15 +19,16 @@ interface ResidentLineProps {
 export function ResidentLine({ userId, detail, avatarSize }: ResidentLineProps) {
   const { status, displayName, towerName, role } = useResident(userId);
   const isManager = role === 'manager';
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" style={styles.shrinking}>
       <Avatar name={status === 'member' ? displayName : null} size={avatarSize} />
       <Column style={styles.shrinking}>
-        <Row gap="sm">
+        <Row isWrapping={isLargeText} style={styles.name}>
           <Text
             variant="bodyStrong"
             isSecondary={status !== 'member'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             style={styles.shrinking}
           >
             {displayName}
@@ -40,4 +43,4 @@ export function ResidentLine({ userId, detail, avatarSize }: ResidentLineProps) 
   );
 }
 
-const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { columnGap: SPACING.sm }, shrinking: { flexShrink: 1 } });

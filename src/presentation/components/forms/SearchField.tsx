@@ -25,6 +25,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        style={styles.input}
       />
       {props.value !== '' && (
         <IconButton
@@ -39,6 +40,7 @@ export function SearchField(props: SearchFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  input: { paddingVertical: SPACING.sm },
   box: {
     minHeight: TOUCH_TARGET + 2,
     paddingLeft: SPACING.md,

@@ -5,7 +5,6 @@ import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useColors } from '../../hooks/useTheme';
 import { useServices } from '../../providers/contexts';
-import { Badge } from '../Badge';
 import { Field, type FieldErrorProps } from '../forms/Field';
 import { Icon, type IconName } from '../Icon';
 import { Notice } from '../Notice';
@@ -13,6 +12,7 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Photo } from './Photo';
+import { PhotoLabel } from './PhotoLabel';
 
 const TILE_SIZE = 96;
 
@@ -66,9 +66,7 @@ export function PhotoField({ uris, maxCount, onChange, hasCover, ...field }: Pho
                 onPress={() => onChange([uri, ...withoutUri(uri)])}
               >
                 <Photo uri={uri} style={styles.tile} />
-                <View style={styles.cover}>
-                  {index === 0 && <Badge label="Cover" tone="info" />}
-                </View>
+                {index === 0 && <PhotoLabel text="Cover" style={styles.cover} />}
               </Touchable>
             ) : (
               <Photo uri={uri} style={styles.tile} />
@@ -129,7 +127,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderStyle: 'dashed',
   },
-  cover: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
+  cover: { left: SPACING.xs, bottom: SPACING.xs },
   removeTarget: {
     position: 'absolute',
     top: 0,

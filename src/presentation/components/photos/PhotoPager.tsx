@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { RADIUS, SPACING } from '../../constants/layout';
-import { useColors } from '../../hooks/useTheme';
-import { Text } from '../Text';
+import { SPACING } from '../../constants/layout';
+import { PhotoLabel } from './PhotoLabel';
 
 interface PhotoPagerProps {
   uris: string[];
@@ -21,7 +20,6 @@ export function PhotoPager({
   initialIndex = 0,
   ...props
 }: PhotoPagerProps) {
-  const { overlay } = useColors();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const scrollView = useRef<ScrollView>(null);
@@ -48,11 +46,7 @@ export function PhotoPager({
         ))}
       </ScrollView>
       {uris.length > 1 && (
-        <View style={[styles.indicator, { backgroundColor: overlay.fill }]}>
-          <Text variant="badge" color={overlay.text}>
-            {`${pageIndex + 1} / ${uris.length}`}
-          </Text>
-        </View>
+        <PhotoLabel text={`${pageIndex + 1} / ${uris.length}`} style={styles.indicator} />
       )}
     </View>
   );
@@ -60,13 +54,5 @@ export function PhotoPager({
 
 const styles = StyleSheet.create({
   page: { overflow: 'hidden' },
-  indicator: {
-    position: 'absolute',
-    right: SPACING.md,
-    bottom: SPACING.md,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.full,
-    opacity: 0.8,
-  },
+  indicator: { right: SPACING.md, bottom: SPACING.md },
 });
