@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { ThreadMessage } from './useThreadMessages';
 
 /** Within this distance of the end, the member is reading the newest message. */
@@ -13,13 +14,14 @@ const END_THRESHOLD = 80;
 export function useScrollToNewest(newestMessage: ThreadMessage | undefined) {
   const ref = useRef<FlashListRef<ThreadMessage>>(null);
   const isAtEnd = useRef(true);
+  const isReduced = useReducedMotion();
   const sendingId = newestMessage?.status === 'pending' ? newestMessage.id : null;
 
   useEffect(() => {
     if (sendingId) {
-      ref.current?.scrollToEnd({ animated: true });
+      ref.current?.scrollToEnd({ animated: !isReduced });
     }
-  }, [sendingId]);
+  }, [sendingId, isReduced]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
