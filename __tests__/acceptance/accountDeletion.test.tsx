@@ -134,20 +134,22 @@ it('tells the last manager to appoint another', async () => {
 
 it('shows progress instead of Join once the membership is gone', async () => {
   const app = await openDeletionSheet(await seedResident(complex));
-  const gate = createDeferred();
+  const deferred = createDeferred();
   waitForListenersBeforeDeletion(app);
-  interceptRequests('accounts:delete', (_options, sendRequest) => gate.promise.then(sendRequest));
+  interceptRequests('accounts:delete', (_options, sendRequest) =>
+    deferred.promise.then(sendRequest),
+  );
 
   await confirmWithPassword(app);
 
   expect(await app.findByText('Deleting your account')).toBeOnTheScreen();
-  gate.resolve();
+  deferred.resolve();
   await app.findByText(SIGN_IN_TITLE);
 });
 
 describe('after an interruption', () => {
   /** The server handles the request, and the app never receives the response. */
-  async function loseResponse(member, urlPart) {
+  async function dropResponse(member, urlPart) {
     const app = await openDeletionSheet(member);
     waitForListenersBeforeDeletion(app);
     const { restore } = interceptRequests(urlPart, async (_options, sendRequest) => {
@@ -162,7 +164,7 @@ describe('after an interruption', () => {
 
   it('finishes after a restart', async () => {
     const member = await seedResident(complex);
-    const app = await (await loseResponse(member, '/deleteAccount')).restart();
+    const app = await (await dropResponse(member, '/deleteAccount')).restart();
 
     await app.press('Finish deleting');
     await confirmWithPassword(app);
@@ -172,7 +174,7 @@ describe('after an interruption', () => {
   });
 
   it('signs out a user who is already deleted', async () => {
-    const app = await loseResponse(await seedResident(complex), 'accounts:delete');
+    const app = await dropResponse(await seedResident(complex), 'accounts:delete');
 
     await app.press('Finish deleting');
     await confirmWithPassword(app);

@@ -94,7 +94,7 @@ describe('an unread urgent alert', () => {
     expect(await app.findByRole('button', ALERT_BANNER)).toBeOnTheScreen();
   });
 
-  it('stays away after it is opened and the app restarts', async () => {
+  it('stays hidden after it is opened and the app restarts', async () => {
     const { id } = await seedAnnouncement(manager, { urgency: 'urgent', title: 'Gas leak' });
     const resident = await seedResident(complex);
     const app = await launchApp(resident);

@@ -1,3 +1,4 @@
+import { interceptRequests } from '../support/account';
 import { seedAnnouncement, seedComplex, seedManager, seedResident } from '../support/builders';
 import { seedPost } from '../support/community';
 import { findDocuments } from '../support/documents';
@@ -200,6 +201,18 @@ describe('verification', () => {
     const app = await openManagement();
 
     expect(await app.findByText('1 resident is already in this unit')).toBeOnTheScreen();
+  });
+
+  it('checks only the loaded applicants when the queue opens', async () => {
+    const { userId } = await seedApplicant(complex);
+    const { handler } = interceptRequests('/checkApplicants', (_options, sendRequest) =>
+      sendRequest(),
+    );
+
+    await openManagement();
+
+    const [{ body }] = await waitUntil(() => handler.mock.calls[0]);
+    expect(JSON.parse(body).data).toEqual({ userIds: [userId] });
   });
 
   it('notes that an applicant was removed before', async () => {

@@ -80,6 +80,14 @@ describe('rejection', () => {
   });
 });
 
+it('shows a named unit without "Unit" before it', async () => {
+  const applicant = await seedResident(await seedComplex(), { status: 'pending', unit: 'Apt 4' });
+
+  const app = await launchApp(applicant);
+
+  expect(await app.findByText('Tower A · Apt 4')).toBeOnTheScreen();
+});
+
 it('tells a pending user who refreshes that they are still waiting', async () => {
   const app = await launchApp(await seedResident(await seedComplex(), { status: 'pending' }));
 

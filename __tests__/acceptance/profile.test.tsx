@@ -1,3 +1,4 @@
+import { disableNetwork } from 'firebase/firestore';
 import { createDeferred, interceptRequests, JOIN_TITLE, signIn, signOut } from '../support/account';
 import {
   seedAccount,
@@ -65,6 +66,16 @@ describe('editing', () => {
   });
 });
 
+it('says so offline when the notification settings are not cached', async () => {
+  const app = await launchApp(await seedResident(complex));
+  await app.findByText('No announcements yet');
+  await disableNetwork(app.client.firestore);
+
+  await app.press('Profile');
+
+  expect(await app.findByText("Your notification settings didn't load.")).toBeOnTheScreen();
+});
+
 describe('sign-out', () => {
   it("shows the next user nothing of the previous user's content", async () => {
     const first = await seedResident(complex);
@@ -84,9 +95,9 @@ describe('sign-out', () => {
   it('shows the next user nothing of a request that was in flight', async () => {
     const [first, second] = [await seedAccount(complex), await seedAccount(complex)];
     const app = await launchApp(first);
-    const gate = createDeferred();
+    const deferred = createDeferred();
     const { handler } = interceptRequests('/submitMembership', (_options, sendRequest) =>
-      gate.promise.then(sendRequest),
+      deferred.promise.then(sendRequest),
     );
     await app.fill('Name', 'First Applicant');
     await app.press('Tower A', 'radio');
@@ -98,7 +109,7 @@ describe('sign-out', () => {
     await signIn(app, second.email);
     await app.findByText(JOIN_TITLE);
 
-    gate.resolve();
+    deferred.resolve();
     await handler.mock.results[0].value;
 
     await waitUntil(() => readDocument(`memberships/${first.userId}`));

@@ -49,6 +49,16 @@ describe('sign-up', () => {
     await waitUntil(async () => (await findSentLinks(email, 'VERIFY_EMAIL')).length === 1);
   });
 
+  it('reports no error when only the verification link fails', async () => {
+    const { handler } = interceptRequests('sendOobCode', async () => Response.error());
+
+    const app = await signUp(createEmail());
+
+    await app.findByText(JOIN_TITLE);
+    await waitUntil(() => handler.mock.calls.length > 0);
+    expect(app.queryByText(/couldn't reach|went wrong/)).toBeNull();
+  });
+
   it('refuses a short password', async () => {
     const app = await signUp(createEmail(), 'short');
 

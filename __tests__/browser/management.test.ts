@@ -34,7 +34,8 @@ it('imports 2,000 rows, then approves 600 matches in one action with progress', 
     await manager.chooseFile('Choose a file', 'roster.csv', Buffer.from(buildRosterCsv(entries)));
     await manager.press('Import 2,000 residents');
     await manager.waitForText('Roster saved with 2,000 residents');
-    await manager.press('Approve 600 matches');
+    await manager.press('Find all matches');
+    await manager.waitForText('Approve 600 applicants?');
     await manager.press('Approve now');
     await manager.waitForText(/^[1-9]\d+ of 600$/);
     await manager.waitForText('600 residents approved');
@@ -45,5 +46,19 @@ it('imports 2,000 rows, then approves 600 matches in one action with progress', 
     expect(await findDocuments('roster', { complexId })).toHaveLength(2000);
     expect(await findDocuments('memberships', residentFilters)).toHaveLength(600);
     expect(await findDocuments('auditLog', { complexId })).toHaveLength(600);
+    expect(manager.consoleErrors).toEqual([]);
+  }));
+
+it('selects the applicants whose pages have not loaded', () =>
+  withoutTriggers(async () => {
+    const complex = await seedComplex();
+    await seedApplicants(complex, buildRosterEntries(complex, 150));
+    const manager = await openPhone(await seedManager(complex));
+
+    await manager.press(/^Management/);
+    await manager.press('Select applicants');
+    await manager.press('Select all');
+
+    await manager.waitForText('Approve 150 applicants');
     expect(manager.consoleErrors).toEqual([]);
   }));

@@ -1,4 +1,5 @@
 import {
+  formatUnit,
   getMemberQueryToken,
   getResidenceKey,
   matchesMemberQuery,
@@ -30,6 +31,14 @@ describe('getResidenceKey', () => {
   it('distinguishes towers', () => {
     expect(getResidenceKey({ towerId: 'b', unit: '12' })).not.toBe(getUnitKey('12'));
   });
+});
+
+it.each([
+  ['1204', 'Unit 1204'],
+  ['PH-2', 'Unit PH-2'],
+  ['Apt 4', 'Apt 4'],
+])('formats the unit "%s" as "%s"', (unit, expectedLabel) => {
+  expect(formatUnit(unit)).toBe(expectedLabel);
 });
 
 describe('member search', () => {

@@ -35,7 +35,7 @@ it.each(['resident', 'manager'])('leaves no personal data of a %s', async role =
   expect(await findPersonalData(member)).toEqual([]);
 });
 
-it("deletes the member's settings and offers", async () => {
+it("deletes the member's settings, listings and Lost & Found items", async () => {
   const { member } = await seedActiveMember(complex);
   const fieldsByCollection = {
     blocks: 'blockerId',

@@ -1,20 +1,10 @@
 import { handleApproveApplicants } from '../../functions/src/membership/approveApplicants';
 import { handleCheckApplicants } from '../../functions/src/membership/checkApplicants';
-import { handlePruneRoster } from '../../functions/src/roster/pruneRoster';
-import { handleStartRosterImport } from '../../functions/src/roster/rosterImport';
-import { handleSaveRosterEntries } from '../../functions/src/roster/saveRosterEntries';
-import { splitIntoChunks } from '../../src/domain/arrays';
-import { ROSTER_LIMITS } from '../../src/domain/roster';
 import { isApprovableByRoster } from '../../src/domain/verification';
 import { seedComplex, seedManager, seedResident } from '../support/builders';
 import { findDocuments } from '../support/documents';
-import {
-  buildRosterEntries,
-  seedApplicant,
-  seedAuditEntry,
-  seedRosterEntry,
-} from '../support/management';
-import { createHandlerContext, firestore, server } from '../support/server';
+import { seedApplicant, seedAuditEntry, seedRosterEntry } from '../support/management';
+import { createHandlerContext, server } from '../support/server';
 
 let complex;
 let manager;
@@ -28,117 +18,33 @@ function callHandler(handler, data) {
   return handler(createHandlerContext(), { userId: manager.userId, data });
 }
 
-function findInComplex(collectionName, filters = {}) {
-  return findDocuments(collectionName, { complexId: complex.complexId, ...filters });
-}
-
-/** Runs every step of an import but the last, and returns the request for that step. */
-async function uploadRoster(allEntries) {
-  const importId = await callHandler(handleStartRosterImport);
-  const retainedIds = [];
-  for (const entries of splitIntoChunks(allEntries, ROSTER_LIMITS.uploadChunkSize)) {
-    retainedIds.push(...(await callHandler(handleSaveRosterEntries, { importId, entries })));
-  }
-  return { importId, retainedIds };
-}
-
-async function importRoster(entries) {
-  await callHandler(handlePruneRoster, await uploadRoster(entries));
-}
-
-async function fetchChecks() {
-  return (await callHandler(handleCheckApplicants)).checks;
+async function fetchChecks(userIds) {
+  return (await callHandler(handleCheckApplicants, { userIds })).checks;
 }
 
 function approveApplicants(applications) {
   return callHandler(handleApproveApplicants, { applications });
 }
 
-describe('roster import', () => {
-  async function readUpdateTimes() {
-    const roster = firestore.collection('roster').where('complexId', '==', complex.complexId);
-    return (await roster.get()).docs.map(({ id, updateTime }) => ({ id, updateTime }));
-  }
-
-  it('changes nothing when repeated', async () => {
-    const entries = buildRosterEntries(complex, 3);
-    await importRoster(entries);
-    const updateTimes = await readUpdateTimes();
-
-    await importRoster(entries);
-
-    expect(updateTimes).toHaveLength(3);
-    expect(await readUpdateTimes()).toEqual(updateTimes);
-  });
-
-  it('deletes the entries that the new file lacks', async () => {
-    const [retained, omitted] = buildRosterEntries(complex, 2);
-    await importRoster([retained, omitted]);
-
-    await importRoster([retained]);
-
-    expect(await findInComplex('roster')).toMatchObject([retained]);
-  });
-
-  it("leaves another complex's roster unchanged", async () => {
-    const { complexId } = await seedRosterEntry(await seedResident(await seedComplex()));
-
-    await importRoster(buildRosterEntries(complex, 1));
-
-    expect(await findDocuments('roster', { complexId })).toHaveLength(1);
-  });
-
-  it("refuses another complex's tower", async () => {
-    const entries = buildRosterEntries(await seedComplex(), 1);
-
-    await expect(importRoster(entries)).rejects.toMatchObject({ code: 'not-found' });
-  });
-
-  it('refuses an oversized chunk', async () => {
-    const entries = buildRosterEntries(complex, ROSTER_LIMITS.uploadChunkSize + 1);
-    const importId = await callHandler(handleStartRosterImport);
-
-    const call = callHandler(handleSaveRosterEntries, { importId, entries });
-
-    await expect(call).rejects.toMatchObject({ code: 'invalid-argument' });
-  });
-});
-
-describe('overlapping roster imports', () => {
-  it('leave exactly the entries of the later one', async () => {
-    const [earlierEntry, laterEntry] = buildRosterEntries(complex, 2);
-    const requests = [await uploadRoster([earlierEntry]), await uploadRoster([laterEntry])];
-
-    await Promise.allSettled(requests.map(request => callHandler(handlePruneRoster, request)));
-
-    expect(await findInComplex('roster')).toMatchObject([laterEntry]);
-  });
-
-  it('refuse further entries of the earlier one', async () => {
-    const importId = await callHandler(handleStartRosterImport);
-    await importRoster(buildRosterEntries(complex, 1));
-
-    const entries = buildRosterEntries(complex, 1);
-    const call = callHandler(handleSaveRosterEntries, { importId, entries });
-
-    await expect(call).rejects.toMatchObject({ code: 'failed-precondition' });
-  });
-
-  it('report the earlier one as failed, even when it has nothing to delete', async () => {
-    const request = await uploadRoster(buildRosterEntries(complex, 1));
-    await importRoster([]);
-
-    const call = callHandler(handlePruneRoster, request);
-
-    await expect(call).rejects.toMatchObject({ code: 'failed-precondition' });
-  });
-});
-
 describe('checkApplicants', () => {
   let applicant;
 
   beforeEach(async () => {
     applicant = await seedApplicant(complex, { unit: '12B' });
+  });
+
+  it('checks only the applicants in userIds', async () => {
+    await seedApplicant(complex);
+
+    expect(await fetchChecks([applicant.userId])).toMatchObject([{ userId: applicant.userId }]);
+  });
+
+  it.each([
+    ['an approved member', () => seedResident(complex)],
+    ["another complex's applicant", async () => seedApplicant(await seedComplex())],
+    ['a deleted account', async () => ({ userId: 'deleted-account' })],
+  ])('omits %s that userIds names', async (_description, seedUser) => {
+    expect(await fetchChecks([(await seedUser()).userId])).toEqual([]);
   });
 
   it('matches a verified e-mail, tower and unit', async () => {
@@ -212,7 +118,7 @@ describe('approveApplicants', () => {
     await approveApplicants([applicant]);
 
     expect(await approveApplicants([applicant])).toBe(1);
-    expect(await findInComplex('auditLog')).toHaveLength(1);
+    expect(await findDocuments('auditLog', { complexId: complex.complexId })).toHaveLength(1);
   });
 
   it.each([

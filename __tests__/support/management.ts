@@ -19,17 +19,23 @@ export function buildRosterEntries(complex, entryCount) {
   }));
 }
 
+/** Seeds a member without an Auth user for each of `entries`, in one batch. */
+export async function seedMembers({ complexId }, entries, status = 'approved') {
+  const members = entries.map(entry => ({ ...entry, complexId, userId: createId(), status }));
+  const batch = firestore.batch();
+  members
+    .flatMap(member => Object.entries(buildMemberDocuments(member)))
+    .forEach(([path, data]) => batch.set(firestore.doc(path), data));
+  await batch.commit();
+  return members;
+}
+
 /** Seeds an applicant with a verified e-mail for each of `entries`, which number at most 1,000. */
-export async function seedApplicants({ complexId }, entries) {
-  const applicants = entries.map(entry => ({ ...entry, complexId, userId: createId() }));
+export async function seedApplicants(complex, entries) {
+  const applicants = await seedMembers(complex, entries, 'pending');
   await server.auth.importUsers(
     applicants.map(({ userId, email }) => ({ uid: userId, email, emailVerified: true })),
   );
-  const batch = firestore.batch();
-  applicants
-    .flatMap(applicant => Object.entries(buildMemberDocuments({ ...applicant, status: 'pending' })))
-    .forEach(([path, data]) => batch.set(firestore.doc(path), data));
-  await batch.commit();
   return applicants;
 }
 

@@ -73,7 +73,7 @@ export const announcementScenes: Scene[] = [
       await phone.waitForText('Read by');
       await capture('resolved-reach');
       await phone.press(/^Tower D/);
-      await phone.waitForText('Nobody in the unit');
+      await phone.waitForText('Nobody here');
       await capture('unread-units');
       await phone.press('Back');
       await phone.press(/^Tower A/);

@@ -19,14 +19,14 @@ const DECISIONS: {
   action: AuditAction;
   actorId: string;
   subjectUserId: string;
-  hourCount: number;
+  ageHours: number;
 }[] = [
-  { action: 'memberRejected', actorId: 'elena', subjectUserId: 'victor', hourCount: 3 },
-  { action: 'memberMoved', actorId: 'marcus', subjectUserId: 'maximiliana', hourCount: 27 },
-  { action: 'memberRemoved', actorId: 'elena', subjectUserId: 'tom', hourCount: 200 },
-  { action: 'managerAdded', actorId: 'elena', subjectUserId: 'marcus', hourCount: 2800 },
-  { action: 'memberApproved', actorId: 'marcus', subjectUserId: 'daniel', hourCount: 2700 },
-  { action: 'memberApproved', actorId: 'elena', subjectUserId: 'deleted-account', hourCount: 2850 },
+  { action: 'memberRejected', actorId: 'elena', subjectUserId: 'victor', ageHours: 3 },
+  { action: 'memberMoved', actorId: 'marcus', subjectUserId: 'maximiliana', ageHours: 27 },
+  { action: 'memberRemoved', actorId: 'elena', subjectUserId: 'tom', ageHours: 200 },
+  { action: 'managerAdded', actorId: 'elena', subjectUserId: 'marcus', ageHours: 2800 },
+  { action: 'memberApproved', actorId: 'marcus', subjectUserId: 'daniel', ageHours: 2700 },
+  { action: 'memberApproved', actorId: 'elena', subjectUserId: 'deleted-account', ageHours: 2850 },
 ];
 
 export async function seedManagement(context: ServerContext): Promise<void> {
@@ -35,12 +35,12 @@ export async function seedManagement(context: ServerContext): Promise<void> {
       const { id, data } = buildRosterDocument(DEMO_COMPLEX_ID, entry);
       return writeDemoDocument(context, `roster/${id}`, data);
     }),
-    ...DECISIONS.map(({ hourCount, ...decision }, index) =>
+    ...DECISIONS.map(({ ageHours, ...decision }, index) =>
       writeDemoDocument(context, `auditLog/decision-${index}`, {
         ...decision,
         targetType: null,
         targetId: null,
-        createdAt: getHoursAgo(hourCount),
+        createdAt: getHoursAgo(ageHours),
       }),
     ),
   ]);

@@ -1,4 +1,5 @@
 import { array, boolean, object, type InferType } from 'yup';
+import type { ListValue } from './interfaces/LiveSource';
 import type { Membership } from './membership';
 import {
   defineDocument,
@@ -19,8 +20,8 @@ export const ANNOUNCEMENT_LIMITS = {
   maxResolutionNoteLength: 300,
 };
 
-/** The app loads this many of a member's most recent reads. */
-export const RECENT_READ_COUNT = 100;
+/** A launch loads this many of a member's most recent reads. Older ones load by announcement. */
+export const RECENT_READ_COUNT = 20;
 
 /** The shortest time between two reminders of one alert. */
 export const REMINDER_INTERVAL_MS = 5 * MINUTE_MS;
@@ -85,27 +86,27 @@ export function isReminderAllowed(announcement: Announcement, now: number): bool
   );
 }
 
-type Reader = Pick<Membership, 'userId' | 'towerId' | 'approvedAt'>;
+type Reader = Pick<Membership, 'towerId' | 'approvedAt'>;
 
 export function isInAudience(announcement: Announcement, towerId: string): boolean {
   return announcement.towerIds.length === 0 || announcement.towerIds.includes(towerId);
 }
 
+export function hasRead(reads: AnnouncementRead[], announcementId: string): boolean {
+  return reads.some(read => read.announcementId === announcementId);
+}
+
 /**
- * `recentReads` is newest first. When it is truncated, an announcement that predates all of it
- * counts as read, because its read may be among those that were not loaded.
+ * Whether a read of `announcement` would be among `recentReads`, which are newest first. A read
+ * follows its announcement, so only one that predates a truncated list can have a read beyond it.
  */
-export function isUnread(
+export function isCoveredByReads(
   announcement: Announcement,
-  reader: Reader,
-  recentReads: AnnouncementRead[],
+  { rows, hasMore }: ListValue<AnnouncementRead>,
 ): boolean {
-  const oldestKnownTime = recentReads[RECENT_READ_COUNT - 1]?.readAt ?? 0;
-  return (
-    announcement.authorId !== reader.userId &&
-    announcement.createdAt >= oldestKnownTime &&
-    !recentReads.some(read => read.announcementId === announcement.id)
-  );
+  // A cached list does not store `hasMore`.
+  const isTruncated = hasMore || rows.length >= RECENT_READ_COUNT;
+  return !isTruncated || announcement.createdAt > (rows.at(-1)?.readAt ?? Infinity);
 }
 
 /** Whether the announcement interrupts `reader` on every tab while it is unread. */

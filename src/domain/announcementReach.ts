@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import type { Membership } from './membership';
+import { getResidenceKey, type Membership } from './membership';
 import { field } from './schema';
 
 const towerReachSchema = object({
@@ -13,6 +13,9 @@ export type TowerReach = InferType<typeof towerReachSchema>;
 export const reachSchema = object({ towers: array(towerReachSchema).defined() });
 export type Reach = InferType<typeof reachSchema>;
 
+/** The unread units are found by reading this many of a tower's members at a time. */
+export const MEMBER_PAGE_SIZE = 120;
+
 /** A unit in which at least one member has not read the announcement. */
 export const unreadUnitSchema = object({
   id: field.text,
@@ -22,7 +25,7 @@ export const unreadUnitSchema = object({
 });
 export type UnreadUnit = InferType<typeof unreadUnitSchema>;
 
-type UnitMember = Pick<Membership, 'userId' | 'unit' | 'displayName' | 'phone'>;
+type UnitMember = Pick<Membership, 'userId' | 'towerId' | 'unit' | 'displayName' | 'phone'>;
 
 export function sumReach({ towers }: Reach): Omit<TowerReach, 'towerId'> {
   return {
@@ -35,12 +38,11 @@ export function hasReader({ memberCount, unreadMembers }: UnreadUnit): boolean {
   return unreadMembers.length < memberCount;
 }
 
-/** Returns the units in which nobody has read first, each part in the order of its unit numbers. */
+/** Returns the units in numeric order. `members` must hold every member of each of its units. */
 export function findUnreadUnits(members: UnitMember[], readerIds: Set<string>): UnreadUnit[] {
   const unitsById = new Map<string, UnreadUnit>();
-  for (const { userId, unit, displayName, phone } of members) {
-    // Residents type their own unit, so "12b" and "12B" are one.
-    const id = unit.toUpperCase();
+  for (const { userId, towerId, unit, displayName, phone } of members) {
+    const id = getResidenceKey({ towerId, unit });
     const row = unitsById.get(id) ?? { id, unit, memberCount: 0, unreadMembers: [] };
     row.memberCount += 1;
     if (!readerIds.has(userId)) {
@@ -49,8 +51,7 @@ export function findUnreadUnits(members: UnitMember[], readerIds: Set<string>): 
     unitsById.set(id, row);
   }
   const collator = new Intl.Collator('en-US', { numeric: true });
-  const units = [...unitsById.values()]
+  return [...unitsById.values()]
     .filter(row => row.unreadMembers.length > 0)
     .sort((first, second) => collator.compare(first.id, second.id));
-  return [...units.filter(row => !hasReader(row)), ...units.filter(hasReader)];
 }

@@ -1,5 +1,4 @@
 import { object, string, type InferType } from 'yup';
-import { defineProfileInput } from './account';
 import { defineDocument, defineRequiredText, field } from './schema';
 import { buildSearchTokens, foldText, getQueryToken, matchesQuery } from './search';
 
@@ -29,18 +28,6 @@ export const membershipSchema = defineDocument({
 });
 export type Membership = InferType<typeof membershipSchema>;
 
-export const unitInputSchema = defineRequiredText(
-  'Enter your unit.',
-  MEMBERSHIP_LIMITS.maxUnitLength,
-);
-
-export function defineJoinInput(countryCode: string) {
-  return defineProfileInput(countryCode).shape({
-    towerId: string().required('Choose your tower.'),
-    unit: unitInputSchema,
-  });
-}
-
 export const reasonInputSchema = object({
   reason: defineRequiredText('Give a reason.', MEMBERSHIP_LIMITS.maxReasonLength),
 });
@@ -65,6 +52,13 @@ export type MembershipUpdate = { userId: string } & (
 export function getResidenceKey({ towerId, unit }: Residence): string {
   const bareUnit = foldText(unit).replace(/^\s*(unit|apt|apartment)(?=[\s.#\d])/, '');
   return [towerId, ...(bareUnit.match(/\p{L}+|\p{N}+/gu) ?? [unit])].join(' ');
+}
+
+// A unit such as "Office" or "Apt 4" needs no "Unit" before it.
+const NAMED_UNIT_PATTERN = /^\p{L}{3}/u;
+
+export function formatUnit(unit: string): string {
+  return NAMED_UNIT_PATTERN.test(unit) ? unit : `Unit ${unit}`;
 }
 
 type SearchableMember = Pick<Membership, 'displayName' | 'email' | 'towerId' | 'unit'>;

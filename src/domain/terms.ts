@@ -1,5 +1,7 @@
-import { number, type InferType } from 'yup';
-import { defineJoinInput } from './membership';
+import { number, string, type InferType } from 'yup';
+import { defineProfileInput } from './account';
+import { MEMBERSHIP_LIMITS } from './membership';
+import { defineRequiredText } from './schema';
 
 /** Covers the community rules and the privacy notice. Increment it when either changes. */
 export const TERMS_VERSION = 1;
@@ -7,9 +9,11 @@ export const NO_TERMS_VERSION = 0;
 
 const ACCEPTANCE_MESSAGE = 'To join, agree to the community rules and the privacy notice.';
 
-/** An earlier version is valid, because an app that is not updated still displays its own. */
 export function defineApplicationInput(countryCode: string) {
-  return defineJoinInput(countryCode).shape({
+  return defineProfileInput(countryCode).shape({
+    towerId: string().required('Choose your tower.'),
+    unit: defineRequiredText('Enter your unit.', MEMBERSHIP_LIMITS.maxUnitLength),
+    // An earlier version is valid, because an app that is not updated still displays its own.
     acceptedTermsVersion: number()
       .required(ACCEPTANCE_MESSAGE)
       .integer()

@@ -8,7 +8,7 @@ import type { CallRequest, ServerContext } from '../core/context';
 import { readRow } from '../core/documents';
 import { parseInput } from '../core/input';
 import { requireAnotherManager } from '../membership/requireAnotherManager';
-import { anonymizeKeptDocuments } from './anonymizeKeptDocuments';
+import { anonymizeRetainedDocuments } from './anonymizeRetainedDocuments';
 import { createContactMask } from './contactMask';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
 
@@ -60,7 +60,7 @@ export async function handleDeleteAccount(
   }
   const complex = await requireRow<Complex>(context, user.complexId, `complexes/${user.complexId}`);
   await deleteOwnedDocuments(context, userId, options);
-  await anonymizeKeptDocuments(context, userId, createContactMask(user, complex.countryCode));
-  // Goes last, because a retry needs the details that it holds.
+  await anonymizeRetainedDocuments(context, userId, createContactMask(user, complex.countryCode));
+  // Deleted last, because a retry needs its name, e-mail and phone to build the mask.
   await userReference.delete();
 }

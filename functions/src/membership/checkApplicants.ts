@@ -1,8 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
+import { array, object } from 'yup';
 import { splitIntoChunks } from '../../../src/domain/arrays';
 import type { AuditEntry } from '../../../src/domain/audit';
 import { getResidenceKey, type Membership } from '../../../src/domain/membership';
 import type { RosterEntry } from '../../../src/domain/roster';
+import { idSchema } from '../../../src/domain/schema';
 import {
   getRosterStatus,
   VERIFICATION_LIMITS,
@@ -12,13 +14,22 @@ import {
 import { requireManager } from '../core/authorization';
 import type { CallRequest, ServerContext } from '../core/context';
 import { readRows, toOptionalRow } from '../core/documents';
+import { parseInput } from '../core/input';
 import { getRosterEntryId } from '../roster/saveRosterEntries';
 
 /** The limit of Firestore's `in` filter. Auth's lookup accepts more. */
 const CHUNK_SIZE = 30;
 
-function queryComplex({ firestore }: ServerContext, complexId: string, name: string): Query {
-  return firestore.collection(name).where('complexId', '==', complexId);
+const requestSchema = object({
+  userIds: array(idSchema).min(1).max(VERIFICATION_LIMITS.maxCheckedApplicantCount),
+});
+
+function queryComplex(
+  { firestore }: ServerContext,
+  complexId: string,
+  collectionName: string,
+): Query {
+  return firestore.collection(collectionName).where('complexId', '==', complexId);
 }
 
 /** Reads each match by its id, so that only the other applicants need a query by e-mail. */
@@ -88,19 +99,37 @@ async function checkChunk(
   });
 }
 
-/** Computed on request, because Auth has no trigger for an e-mail that becomes verified. */
-export async function handleCheckApplicants(
+/** Reads the applicants among `userIds`, or without them, the newest of the queue. */
+async function readApplicants(
   context: ServerContext,
-  { userId }: CallRequest,
-): Promise<ApplicantChecks> {
-  const { complexId } = await requireManager(context, userId);
-  const [applicants, firstEntry] = await Promise.all([
-    readRows<Membership>(
+  complexId: string,
+  userIds: string[] | undefined,
+): Promise<Membership[]> {
+  if (!userIds) {
+    return readRows<Membership>(
       queryComplex(context, complexId, 'memberships')
         .where('status', '==', 'pending')
         .orderBy('submittedAt', 'desc')
         .limit(VERIFICATION_LIMITS.maxCheckedApplicantCount),
-    ),
+    );
+  }
+  const { firestore } = context;
+  const snapshots = await firestore.getAll(
+    ...userIds.map(id => firestore.doc(`memberships/${id}`)),
+  );
+  return snapshots
+    .flatMap(snapshot => toOptionalRow<Membership>(snapshot) ?? [])
+    .filter(membership => membership.complexId === complexId && membership.status === 'pending');
+}
+
+/** Computed on request, because Auth has no trigger for an e-mail that becomes verified. */
+export async function handleCheckApplicants(
+  context: ServerContext,
+  { userId, data }: CallRequest,
+): Promise<ApplicantChecks> {
+  const { complexId } = await requireManager(context, userId);
+  const [applicants, firstEntry] = await Promise.all([
+    readApplicants(context, complexId, parseInput(requestSchema, data).userIds),
     queryComplex(context, complexId, 'roster').limit(1).get(),
   ]);
   const chunks = splitIntoChunks(applicants, CHUNK_SIZE);

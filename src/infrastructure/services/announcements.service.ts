@@ -27,6 +27,7 @@ import type { DocumentSource, ListSource } from '../../domain/interfaces/LiveSou
 import type { MemberDependencies } from '../dependencies';
 import { createAnnouncementReachService } from './announcementReach.service';
 import { createPhotosService } from './photos.service';
+import { createUnreadUnitsService } from './unreadUnits.service';
 
 export function createAnnouncementsService(dependencies: MemberDependencies) {
   const { client, complexId, member } = dependencies;
@@ -36,9 +37,15 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
     where('towerIds', '==', []),
     where('towerIds', 'array-contains', member.towerId),
   );
+  const ownReads = query(
+    announcementReads.getReference(client),
+    inComplex,
+    where('userId', '==', member.userId),
+  );
 
   return {
     ...createAnnouncementReachService(dependencies),
+    ...createUnreadUnitsService(dependencies),
 
     watchAnnouncements(): ListSource<Announcement> {
       const filter = member.role === 'manager' ? and(inComplex) : and(inComplex, inOwnTower);
@@ -76,13 +83,17 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
       return createListSource({
         collection: announcementReads,
         key: 'recent',
-        query: query(
-          announcementReads.getReference(client),
-          inComplex,
-          where('userId', '==', member.userId),
-          orderBy('readAt', 'desc'),
-        ),
+        query: query(ownReads, orderBy('readAt', 'desc')),
         pageSize: RECENT_READ_COUNT,
+      });
+    },
+
+    /** The member's reads of `announcementIds`, which must fit in one page. */
+    watchReads(announcementIds: string[]): ListSource<AnnouncementRead> {
+      return createListSource({
+        collection: announcementReads,
+        key: announcementIds.join(),
+        query: query(ownReads, where('announcementId', 'in', announcementIds)),
       });
     },
 

@@ -71,7 +71,8 @@ export function createAuthService({ client: { auth }, device }: Dependencies) {
 
     async signUp({ email, password }: Credentials): Promise<void> {
       const { user } = await withTimeout(createUserWithEmailAndPassword(auth, email, password));
-      await withTimeout(sendEmailVerification(user));
+      // The account exists now, so sign-up has succeeded. Pending offers to send the link again.
+      sendEmailVerification(user).catch(() => {});
     },
 
     async sendVerificationLink(): Promise<void> {

@@ -72,7 +72,13 @@ export function createMembersService({ client, complexId }: MemberDependencies) 
       });
     },
 
-    checkApplicants(): Promise<ApplicantChecks> {
+    checkApplicants(userIds: string[]): Promise<ApplicantChecks> {
+      const request = { userIds: userIds.slice(0, VERIFICATION_LIMITS.maxCheckedApplicantCount) };
+      return callFunction(client, 'checkApplicants', request, CHECK_TIMEOUT_MS);
+    },
+
+    /** Its reads grow with the queue, so only a tap runs it. */
+    checkAllApplicants(): Promise<ApplicantChecks> {
       return callFunction(client, 'checkApplicants', {}, CHECK_TIMEOUT_MS);
     },
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/IconButton';
-import { useWaitingCounts } from './useWaitingCounts';
+import { useQueueCounts } from './useQueueCounts';
 
 export function ManagementButton() {
   const { navigate } = useNavigation();
-  const { applicantCount, reportCount } = useWaitingCounts();
+  const { applicantCount, reportCount } = useQueueCounts();
   const section = applicantCount === 0 && reportCount > 0 ? 'reports' : 'applicants';
   return (
     <IconButton

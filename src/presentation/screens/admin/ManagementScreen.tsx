@@ -10,7 +10,7 @@ import { useRouteParams, type Routes } from '../../navigation/types';
 import { ReportQueue } from '../moderation/ReportQueue';
 import { ApplicantQueue } from './applicants/ApplicantQueue';
 import { PropertySettings } from './property/PropertySettings';
-import { useWaitingCounts } from './useWaitingCounts';
+import { useQueueCounts } from './useQueueCounts';
 
 function formatSegmentLabel(title: string, count: number): string {
   return joinDetails(title, count > 0 && formatBadgeCount(count));
@@ -20,7 +20,7 @@ export function ManagementScreen() {
   const { navigate, setParams } = useNavigation<NavigationProp<Routes, 'Management'>>();
   // A route param, so that a notification can switch the section while this screen is open.
   const { section } = useRouteParams<'Management'>();
-  const { applicantCount, reportCount } = useWaitingCounts();
+  const { applicantCount, reportCount } = useQueueCounts();
   const membersButton = (
     <IconButton icon="people" label="Members" onPress={() => navigate('Members')} />
   );

@@ -13,7 +13,7 @@ interface ReasonFormProps {
   onSubmit(reason: string): Promise<void>;
 }
 
-/** The content of a sheet that asks a manager why. */
+/** The sheet content in which a manager enters the reason for a rejection or a removal. */
 export function ReasonForm({ draftKey, hint, submitLabel, ...props }: ReasonFormProps) {
   const { closeSheet } = useSheet();
   const showToast = useToast();

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useIsForeground } from '../../hooks/useIsForeground';
 
@@ -12,7 +12,7 @@ interface FetchedValue<Value> {
 
 /**
  * For a value that has no listener. Fetches it whenever `key` changes, and whenever the screen, the
- * app or the connection returns. A null `key` suspends fetching. `fetchValue` must be stable.
+ * app or the connection returns. A null `key` suspends fetching.
  */
 export function useFetchedValue<Value>(
   fetchValue: () => Promise<Value>,
@@ -24,6 +24,7 @@ export function useFetchedValue<Value>(
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();
+  const requestValue = useEffectEvent(fetchValue);
 
   useEffect(() => {
     if (key === null || !isFocused || !isForeground || isOffline) {
@@ -31,14 +32,14 @@ export function useFetchedValue<Value>(
     }
     let isCurrent = true;
     setHasFailed(false);
-    fetchValue().then(
+    requestValue().then(
       result => isCurrent && setValue(result),
       () => isCurrent && setHasFailed(true),
     );
     return () => {
       isCurrent = false;
     };
-  }, [fetchValue, key, refreshCount, isFocused, isForeground, isOffline]);
+  }, [key, refreshCount, isFocused, isForeground, isOffline]);
 
   return { value, hasFailed, refresh };
 }

@@ -13,21 +13,22 @@ import { UnreadDot } from '../../components/UnreadDot';
 import { SPACING } from '../../constants/layout';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { getAlertStatusLabel, UrgentStrip } from './UrgentStrip';
+import { useUnreadAnnouncements } from './useAnnouncementReads';
 import { useAudienceLabel } from './useAudienceLabel';
 
 interface AnnouncementCardProps {
   announcement: Announcement;
-  isUnread: boolean;
   /** Set on the first card of a section. */
   sectionTitle: string | null;
 }
 
 export const AnnouncementCard = memo(function AnnouncementCardView(props: AnnouncementCardProps) {
-  const { announcement, isUnread, sectionTitle } = props;
+  const { announcement, sectionTitle } = props;
   const { id, title, body, towerIds } = announcement;
   const { navigate } = useNavigation();
   const age = formatAge(announcement.createdAt, useTimeContext());
   const audienceLabel = useAudienceLabel()(towerIds);
+  const isUnread = useUnreadAnnouncements([announcement]).length > 0;
   const isUrgent = announcement.urgency === 'urgent';
   const [coverUrl] = announcement.imageUrls;
   return (

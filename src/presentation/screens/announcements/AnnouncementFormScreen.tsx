@@ -27,8 +27,8 @@ const INITIAL_VALUES: AnnouncementInput = {
   body: '',
   urgency: 'normal',
   towerIds: [],
-  pinned: false,
   photoUris: [],
+  pinned: false,
 };
 
 const URGENCY_OPTIONS: Option<Urgency>[] = [
@@ -92,7 +92,7 @@ export function AnnouncementFormScreen() {
           onChange={value => form.setValue('urgency', value)}
         />
       </Field>
-      <Field label="Send to" error={form.getError('towerIds')}>
+      <Field label="Send to" {...form.getErrorProps('towerIds')}>
         <ChipGroup>
           <Chip
             role="checkbox"

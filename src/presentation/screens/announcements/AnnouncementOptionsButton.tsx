@@ -8,7 +8,7 @@ import { useSheet } from '../../providers/SheetProvider';
 
 export function AnnouncementOptionsButton({ announcement }: { announcement: Announcement }) {
   const { id, pinned } = announcement;
-  const { navigate, goBack } = useNavigation();
+  const { navigate, goBack, isFocused } = useNavigation();
   const { announcements } = useMemberServices();
   const { showActions, confirmAction } = useSheet();
   const showToast = useToast();
@@ -29,7 +29,10 @@ export function AnnouncementOptionsButton({ announcement }: { announcement: Anno
       onConfirm: async () => {
         await announcements.deleteAnnouncement(id);
         showToast('Announcement deleted');
-        goBack();
+        // The manager can have left during the request.
+        if (isFocused()) {
+          goBack();
+        }
       },
     });
   }

@@ -6,7 +6,6 @@ import { useLiveList } from '../../hooks/useLiveList';
 import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
 import { AnnouncementCard } from './AnnouncementCard';
-import { useIsUnread } from './useAnnouncementReads';
 
 function getSectionTitle(announcement: Announcement, previous?: Announcement): string | null {
   if (announcement.pinned === previous?.pinned) {
@@ -19,7 +18,6 @@ export function AnnouncementsScreen() {
   const { navigate } = useNavigation();
   const { isManager } = useMember();
   const list = useLiveList(useMemberServices().announcements.watchAnnouncements());
-  const isUnread = useIsUnread();
   const createAction = isManager
     ? { label: 'New announcement', onPress: () => navigate('AnnouncementForm') }
     : undefined;
@@ -39,7 +37,6 @@ export function AnnouncementsScreen() {
         renderRow={(announcement, index) => (
           <AnnouncementCard
             announcement={announcement}
-            isUnread={isUnread(announcement)}
             sectionTitle={getSectionTitle(announcement, list.rows[index - 1])}
           />
         )}

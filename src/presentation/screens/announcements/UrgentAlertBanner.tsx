@@ -10,17 +10,15 @@ import { useLiveList } from '../../hooks/useLiveList';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useColors } from '../../hooks/useTheme';
 import { useMemberSession } from '../../providers/contexts';
-import { useIsUnread } from './useAnnouncementReads';
+import { useUnreadAnnouncements } from './useAnnouncementReads';
 
 /** Shows the newest unread urgent announcement until it is opened. */
 export function UrgentAlertBanner() {
   const { navigate } = useNavigation();
   const { fill, text } = useColors().urgent;
   const { services, member } = useMemberSession();
-  const isUnread = useIsUnread();
-  const alerts = useLiveList(services.announcements.watchAlerts()).rows.filter(
-    announcement => isAlertFor(announcement, member) && isUnread(announcement),
-  );
+  const { rows } = useLiveList(services.announcements.watchAlerts());
+  const alerts = useUnreadAnnouncements(rows.filter(row => isAlertFor(row, member)));
   const [newest] = alerts;
   const label = newest && `Urgent alert: ${newest.title}`;
   useScreenReaderMessage(useIsFocused() ? label : null);

@@ -5,7 +5,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useMemberSession, useServices } from '../../providers/contexts';
 import { PushBanner } from './PushBanner';
 
-/** An urgent banner gives way only to another urgent push, or to news about the same alert. */
+/** Only another urgent push, or a push with the same `targetId`, replaces an urgent banner. */
 function canReplacePush(current: Push | null, received: Push): boolean {
   return !current?.isUrgent || received.isUrgent || received.targetId === current.targetId;
 }

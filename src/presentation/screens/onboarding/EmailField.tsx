@@ -7,6 +7,8 @@ export function EmailField(props: Omit<TextFieldProps, 'label'>) {
       inputMode="email"
       autoCapitalize="none"
       autoComplete="email"
+      // iOS saves and fills a password only together with a username field.
+      textContentType="username"
       autoCorrect={false}
       returnKeyType="next"
       submitBehavior="submit"

@@ -1,7 +1,7 @@
 import { EmptyState } from '../../components/states/EmptyState';
 import { FullScreen } from '../../components/states/FullScreen';
 
-/** For whoever built a release without its settings. */
+/** Shown by a release that was built without the environment variables in `settingNames`. */
 export function MissingSettingsScreen({ settingNames }: { settingNames: string[] }) {
   return (
     <FullScreen>

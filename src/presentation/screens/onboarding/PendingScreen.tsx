@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { MembershipStatus } from '../../../domain/membership';
-import { joinDetails } from '../../../domain/text';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
@@ -11,22 +10,23 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
-import { useComplex, useMembership, useTowerName, useUser } from '../../hooks/useAccount';
+import { useComplex, useMembership, useUser } from '../../hooks/useAccount';
 import { useRequest } from '../../hooks/useRequest';
 import { useToast } from '../../hooks/useToast';
 import { useAccountSession, useServices } from '../../providers/contexts';
+import { useFormatResidence } from '../admin/useFormatResidence';
 import { OfficeContacts } from '../profile/OfficeContacts';
 import { EmailVerificationNotice } from './EmailVerificationNotice';
 
-const WAITING_STATE: EmptyStateProps = {
+const PENDING_STATE: EmptyStateProps = {
   icon: 'hourglass-top',
   title: 'Awaiting verification by management',
   message: "The office is checking your details. You're in as soon as they approve.",
 };
 
 const STATES: Record<MembershipStatus, EmptyStateProps> = {
-  pending: WAITING_STATE,
-  approved: WAITING_STATE,
+  pending: PENDING_STATE,
+  approved: PENDING_STATE,
   rejected: {
     icon: 'assignment-late',
     tone: 'warning',
@@ -46,7 +46,7 @@ export function PendingScreen() {
   const { account } = useServices();
   const session = useAccountSession();
   const { status, rejectReason, towerId, unit } = useMembership();
-  const getTowerName = useTowerName();
+  const formatResidence = useFormatResidence();
   const showToast = useToast();
   const { runRequest, isRunning } = useRequest();
   const [refreshCount, setRefreshCount] = useState(0);
@@ -87,7 +87,7 @@ export function PendingScreen() {
           <ListRow
             icon="apartment"
             title={useUser().displayName}
-            subtitle={joinDetails(getTowerName(towerId), `Unit ${unit}`)}
+            subtitle={formatResidence({ towerId, unit })}
             onPress={() => navigate('Join')}
           />
         </Section>

@@ -7,9 +7,11 @@ import {
 } from '../../../domain/notification';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow, SwitchRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { CardSkeletons } from '../../components/states/Skeleton';
 import { CATEGORY_APPEARANCE } from '../../constants/categories';
+import { useIsOffline } from '../../hooks/useConnection';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useSaveSetting } from '../../hooks/useRequest';
 import { useColors } from '../../hooks/useTheme';
@@ -26,13 +28,24 @@ const TYPE_ROWS: Record<PreferenceType, { title: string; icon: IconName }> = {
 export function NotificationPreferences() {
   const colors = useColors();
   const { notifications } = useMemberServices();
-  const { row, status } = useLiveDocument(notifications.watchPreferences());
+  const isOffline = useIsOffline();
+  const { row, status, refresh } = useLiveDocument(notifications.watchPreferences());
   const saveSetting = useSaveSetting();
   const { types, categories } = row ?? notificationPrefsSchema.getDefault();
   const saveChanges = (changes: PreferenceOverrides) =>
     saveSetting(() => notifications.updatePreferences(changes));
 
-  if (status === 'loading' || status === 'error') {
+  if (status === 'error' || (status === 'loading' && isOffline)) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="notifications-none"
+        message="Your notification settings didn't load."
+        action={{ label: 'Try again', onPress: refresh }}
+      />
+    );
+  }
+  if (status === 'loading') {
     return <CardSkeletons count={2} />;
   }
   return (

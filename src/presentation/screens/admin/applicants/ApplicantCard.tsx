@@ -40,7 +40,7 @@ export const ApplicantCard = memo(function ApplicantCardView({
     showToast(`${displayName} is approved`);
   }
 
-  function askForReason(): void {
+  function openRejectionForm(): void {
     openSheet(
       `Reject ${displayName}?`,
       <ReasonForm
@@ -71,7 +71,7 @@ export const ApplicantCard = memo(function ApplicantCardView({
           variant="outline"
           isCompact
           isDisabled={isRunning}
-          onPress={askForReason}
+          onPress={openRejectionForm}
           style={styles.button}
         />
         <Button

@@ -18,7 +18,7 @@ export function ApplicantQueue() {
   const { progress, confirmApproval } = useBulkApproval();
   const applicants = useApplicants(query, progress !== null);
   const { list, hasApplicants, getCheck } = applicants;
-  const showsMatches = hasApplicants && query === '' && !progress;
+  const isMatchCardVisible = hasApplicants && query === '' && !progress;
 
   const selectButton = (
     <Button
@@ -48,7 +48,9 @@ export function ApplicantQueue() {
         list={list}
         topPadding={SPACING.sm}
         header={
-          showsMatches && <RosterMatchCard applicants={applicants} onApprove={confirmApproval} />
+          isMatchCardVisible && (
+            <RosterMatchCard applicants={applicants} onApprove={confirmApproval} />
+          )
         }
         empty={applicants.emptyState}
         renderRow={applicant => (

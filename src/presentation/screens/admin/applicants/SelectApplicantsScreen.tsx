@@ -7,7 +7,9 @@ import { Header } from '../../../components/frame/Header';
 import { Screen } from '../../../components/frame/Screen';
 import { LiveList } from '../../../components/states/LiveList';
 import { SPACING } from '../../../constants/layout';
+import { useRequest } from '../../../hooks/useRequest';
 import { useRouteParams } from '../../../navigation/types';
+import { useMemberServices } from '../../../providers/contexts';
 import { ProgressBar } from '../ProgressBar';
 import { SearchBar } from '../SearchBar';
 import { ApplicantCheckbox } from './ApplicantCheckbox';
@@ -21,17 +23,26 @@ function toggleApplication(selection: Application[], application: Application): 
 
 export function SelectApplicantsScreen() {
   const navigation = useNavigation();
+  const { members } = useMemberServices();
+  const { runRequest, isRunning } = useRequest();
   const [query, setQuery] = useState(useRouteParams<'SelectApplicants'>().query);
   const [selection, setSelection] = useState<Application[]>([]);
   const { progress, confirmApproval } = useBulkApproval();
-  const { list, emptyState, checkResult, getCheck } = useApplicants(query, progress !== null);
+  const { list, emptyState, getCheck } = useApplicants(query, progress !== null);
   const selectedIds = new Set(selection.map(application => application.userId));
-  // The checks name the applicants whose pages have not loaded.
-  const selectable = query === '' && list.hasMore ? (checkResult?.checks ?? []) : list.rows;
 
   const toggleApplicant = useCallback((application: Application) => {
     setSelection(current => toggleApplication(current, application));
   }, []);
+
+  function selectAll(): void {
+    if (query === '' && list.hasMore) {
+      // The checks name the applicants whose pages have not loaded.
+      runRequest(async () => setSelection((await members.checkAllApplicants()).checks));
+    } else {
+      setSelection(list.rows);
+    }
+  }
 
   function closeScreen(): void {
     // The manager can have left during a long approval.
@@ -47,8 +58,9 @@ export function SelectApplicantsScreen() {
       <Button
         label="Select all"
         variant="text"
-        isDisabled={selectable.length === 0}
-        onPress={() => setSelection(selectable)}
+        isLoading={isRunning}
+        isDisabled={list.rows.length === 0}
+        onPress={selectAll}
       />
     );
   const footer = progress ? (

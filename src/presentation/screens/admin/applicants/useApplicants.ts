@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Membership } from '../../../../domain/membership';
-import type { ApplicantCheck, ApplicantChecks } from '../../../../domain/verification';
+import type { ApplicantCheck } from '../../../../domain/verification';
 import type { EmptyStateProps } from '../../../components/states/EmptyState';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useLiveList, type LiveListResult } from '../../../hooks/useLiveList';
@@ -21,20 +21,29 @@ export interface Applicants {
   emptyState: EmptyStateProps;
   /** Somebody is waiting, whether or not they match the query. */
   hasApplicants: boolean;
-  /** Covers the whole queue, not only the loaded pages. Null until it has loaded. */
-  checkResult: ApplicantChecks | null;
+  /** Null until the first check has loaded. */
+  hasRoster: boolean | null;
   hasCheckFailed: boolean;
   getCheck(applicant: Membership): ApplicantCheck | undefined;
 }
 
-/** `isApproving` suspends the checks, which each chunk of a bulk approval would otherwise repeat. */
+/**
+ * Checks only the loaded applicants. `isApproving` suspends the checks, which each chunk of a bulk
+ * approval would otherwise repeat.
+ */
 export function useApplicants(query: string, isApproving: boolean): Applicants {
   const { members } = useMemberServices();
   const queue = useLiveList(members.watchApplicants());
   const list = useMembershipSearch(query, members.watchApplicants);
-  const queueKey = useDebouncedValue(queue.rows.map(row => `${row.id}${row.submittedAt}`).join());
-  const isCheckNeeded = queueKey !== '' && !isApproving;
-  const fetched = useFetchedValue(members.checkApplicants, isCheckNeeded ? queueKey : null);
+  const loadedRows = [...list.rows, ...queue.rows];
+  const userIds = [...new Set(loadedRows.map(row => row.userId))];
+  const versions = new Set(loadedRows.map(row => `${row.userId}:${row.submittedAt}`));
+  const checkKey = useDebouncedValue([...versions].sort().join());
+  const isCheckNeeded = checkKey !== '' && userIds.length > 0 && !isApproving;
+  const fetched = useFetchedValue(
+    () => members.checkApplicants(userIds),
+    isCheckNeeded ? checkKey : null,
+  );
   const checksById = useMemo(
     () => new Map(fetched.value?.checks.map(check => [check.userId, check])),
     [fetched.value],
@@ -55,7 +64,7 @@ export function useApplicants(query: string, isApproving: boolean): Applicants {
     list: { ...list, refresh: refreshApplicants },
     emptyState: queue.isEmpty || query === '' ? EMPTY_QUEUE_STATE : NO_RESULTS_STATE,
     hasApplicants: queue.rows.length > 0,
-    checkResult: fetched.value,
+    hasRoster: fetched.value?.hasRoster ?? null,
     hasCheckFailed: fetched.hasFailed,
     getCheck,
   };

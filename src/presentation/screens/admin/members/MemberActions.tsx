@@ -42,7 +42,7 @@ export function MemberActions({ member }: { member: Membership }) {
     });
   }
 
-  function askForRemovalReason(): void {
+  function openRemovalForm(): void {
     openSheet(
       isSelf ? 'Remove yourself?' : `Remove ${displayName}?`,
       <ReasonForm
@@ -71,7 +71,7 @@ export function MemberActions({ member }: { member: Membership }) {
         icon="person-remove"
         tone="error"
         title="Remove from the complex"
-        onPress={askForRemovalReason}
+        onPress={openRemovalForm}
       />
     </Section>
   );

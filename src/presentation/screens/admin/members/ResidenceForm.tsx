@@ -1,23 +1,15 @@
-import {
-  MEMBERSHIP_LIMITS,
-  residenceInputSchema,
-  type Membership,
-} from '../../../../domain/membership';
-import { ChipGroup, ChipOptions } from '../../../components/Chips';
-import { Field } from '../../../components/forms/Field';
+import { residenceInputSchema, type Membership } from '../../../../domain/membership';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
-import { TextField } from '../../../components/forms/TextField';
-import { useTowers } from '../../../hooks/useAccount';
 import { useForm } from '../../../hooks/useForm';
 import { useToast } from '../../../hooks/useToast';
 import { useMemberServices } from '../../../providers/contexts';
 import { useSheet } from '../../../providers/SheetProvider';
+import { TowerField, UnitField } from '../../onboarding/ResidenceFields';
 
 export function ResidenceForm({ member: { userId, towerId, unit } }: { member: Membership }) {
   const { members } = useMemberServices();
   const { closeSheet } = useSheet();
   const showToast = useToast();
-  const towers = useTowers();
   const form = useForm({
     initialValues: { towerId, unit },
     schema: residenceInputSchema,
@@ -29,21 +21,13 @@ export function ResidenceForm({ member: { userId, towerId, unit } }: { member: M
   });
   return (
     <>
-      <Field label="Tower" error={form.getError('towerId')}>
-        <ChipGroup>
-          <ChipOptions
-            options={towers.map(({ id, name }) => ({ value: id, label: name }))}
-            value={form.values.towerId}
-            onChange={id => form.setValue('towerId', id)}
-          />
-        </ChipGroup>
-      </Field>
-      <TextField
+      <TowerField
+        {...form.getErrorProps('towerId')}
+        value={form.values.towerId}
+        onChange={id => form.setValue('towerId', id)}
+      />
+      <UnitField
         {...form.getFieldProps('unit')}
-        label="Unit"
-        lengthLimit={MEMBERSHIP_LIMITS.maxUnitLength}
-        autoCapitalize="characters"
-        autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />

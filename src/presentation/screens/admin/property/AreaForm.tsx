@@ -32,6 +32,7 @@ export function AreaForm({ area, areas }: { area?: Area; areas: Area[] }) {
         label="Area name"
         placeholder="Pool, Gym, Lobby A"
         lengthLimit={PROPERTY_LIMITS.maxNameLength}
+        autoCapitalize="words"
         returnKeyType="done"
       />
       <Field label="Belongs to">

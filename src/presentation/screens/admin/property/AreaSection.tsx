@@ -6,6 +6,7 @@ import { Section } from '../../../components/Section';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { CardSkeletons } from '../../../components/states/Skeleton';
 import { useTowerName } from '../../../hooks/useAccount';
+import { useIsOffline } from '../../../hooks/useConnection';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useSaveSetting } from '../../../hooks/useRequest';
 import { useServices } from '../../../providers/contexts';
@@ -18,6 +19,7 @@ export function AreaSection() {
   const { openSheet, showActions } = useSheet();
   const saveSetting = useSaveSetting();
   const getTowerName = useTowerName();
+  const isOffline = useIsOffline();
   const { rows: areas, status, refresh } = useLiveList(property.watchAreas());
 
   function showAreaActions(area: Area, index: number): void {
@@ -38,7 +40,8 @@ export function AreaSection() {
   }
 
   if (status !== 'ready') {
-    return status === 'error' ? <ErrorState onRetry={refresh} /> : <CardSkeletons count={2} />;
+    const hasFailed = status === 'error' || isOffline;
+    return hasFailed ? <ErrorState onRetry={refresh} /> : <CardSkeletons count={2} />;
   }
   return (
     <Section title="Areas">

@@ -23,8 +23,8 @@ export function RosterImportScreen() {
   const [fileCount, setFileCount] = useState(0);
   const [doneCount, setDoneCount] = useState(0);
   const [error, setError] = useState<string | null>(null);
-  const reading = useRequest({ onError: showReadError, worksOffline: true });
-  const saving = useRequest({ onError: showSaveError });
+  const readRequest = useRequest({ onError: showReadError, worksOffline: true });
+  const saveRequest = useRequest({ onError: showSaveError });
   const entries = file?.entries ?? [];
 
   function showReadError(message: string): void {
@@ -60,7 +60,7 @@ export function RosterImportScreen() {
     }
   }
 
-  const footer = saving.isRunning ? (
+  const footer = saveRequest.isRunning ? (
     <ProgressBar label="Importing" doneCount={doneCount} totalCount={entries.length} />
   ) : (
     <>
@@ -68,16 +68,16 @@ export function RosterImportScreen() {
       {entries.length > 0 && (
         <Button
           label={`Import ${formatCount(entries.length, 'resident')}`}
-          isDisabled={reading.isRunning}
-          onPress={() => saving.runRequest(importEntries)}
+          isDisabled={readRequest.isRunning}
+          onPress={() => saveRequest.runRequest(importEntries)}
         />
       )}
       <Button
         label={file ? 'Choose another file' : 'Choose a file'}
         icon="upload-file"
         variant={entries.length > 0 ? 'text' : 'primary'}
-        isLoading={reading.isRunning}
-        onPress={() => reading.runRequest(pickFile)}
+        isLoading={readRequest.isRunning}
+        onPress={() => readRequest.runRequest(pickFile)}
       />
     </>
   );

@@ -13,7 +13,7 @@ import { Column } from '../../../components/Stack';
 import { GUTTER, SPACING } from '../../../constants/layout';
 import { RosterEntryCard } from './RosterEntryCard';
 
-function describeOutcome({ entries, errors }: RosterFile): string {
+function formatSummary({ entries, errors }: RosterFile): string {
   if (entries.length === 0) {
     return 'Nothing can be imported. Fix what is listed below, then choose the file again.';
   }
@@ -36,31 +36,31 @@ function ErrorCard({ error }: { error: RosterError }) {
   );
 }
 
-/** What the parser understood, and each row that it could not. */
+/** Lists the parsed entries, and each rejected row with its line and cause. */
 export function RosterPreview({ file }: { file: RosterFile }) {
   const { entries, errors } = file;
-  const [showsErrors, setShowsErrors] = useState(errors.length > 0);
+  const [isErrorListShown, setIsErrorListShown] = useState(errors.length > 0);
   const paddingBottom = useBottomClearance();
-  const problemTone = entries.length === 0 ? 'error' : 'warning';
+  const errorTone = entries.length === 0 ? 'error' : 'warning';
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <Notice tone={errors.length > 0 ? problemTone : 'success'} message={describeOutcome(file)} />
+      <Notice tone={errors.length > 0 ? errorTone : 'success'} message={formatSummary(file)} />
       {entries.length > 0 && errors.length > 0 && (
         <SegmentedControl
           options={[
             { value: true, label: joinDetails('Left out', errors.length.toLocaleString('en-US')) },
             { value: false, label: joinDetails('Ready', entries.length.toLocaleString('en-US')) },
           ]}
-          value={showsErrors}
-          onChange={setShowsErrors}
+          value={isErrorListShown}
+          onChange={setIsErrorListShown}
         />
       )}
     </Column>
   );
   return (
     <FlashList<RosterEntryInput | RosterError>
-      data={showsErrors ? errors : entries}
+      data={isErrorListShown ? errors : entries}
       getItemType={item => ('line' in item ? 'error' : 'entry')}
       ListHeaderComponent={header}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}

@@ -141,7 +141,7 @@ async function anonymizeReports({ firestore, userId, maskText }: Anonymization):
 }
 
 /** Removes the user's name, e-mail and phone from the documents that outlive their account. */
-export async function anonymizeKeptDocuments(
+export async function anonymizeRetainedDocuments(
   { firestore }: ServerContext,
   userId: string,
   maskText: TextMask,
