@@ -1,4 +1,5 @@
 import { handleDeleteAccount } from '../../functions/src/accountDeletion/deleteAccount';
+import { MAX_SIGN_IN_AGE_MS } from '../../src/domain/accountDeletion';
 import { findPersonalData, seedActiveMember, seedRosterRow } from '../support/accountDeletion';
 import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
 import { OUTSIDER_KINDS, seedCaller } from '../support/callers';
@@ -13,9 +14,9 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-function deleteAccount({ userId }, options = {}) {
+function deleteAccount({ userId }, options = {}, signedInAt = Date.now()) {
   const data = { complexId: complex.complexId, ...options };
-  return handleDeleteAccount(createHandlerContext(), { userId, data });
+  return handleDeleteAccount(createHandlerContext(), { userId, signedInAt, data });
 }
 
 async function countDocuments(fieldsByCollection, { userId }) {
@@ -113,6 +114,15 @@ it.each(OUTSIDER_KINDS)('deletes only the caller, for a %s user', async kind => 
 
   expect(await readDocument(`users/${caller.userId}`)).toBeNull();
   expect(await readDocument(`users/${neighbor.userId}`)).not.toBeNull();
+});
+
+it('refuses a sign-in that is too old, and deletes nothing', async () => {
+  const member = await seedResident(complex);
+
+  const deletion = deleteAccount(member, {}, Date.now() - MAX_SIGN_IN_AGE_MS - 1);
+
+  await expect(deletion).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(await readDocument(`memberships/${member.userId}`)).not.toBeNull();
 });
 
 it('refuses the last manager, and deletes nothing', async () => {

@@ -1,5 +1,6 @@
 import type { Route } from 'playwright-core';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { NEW_COMPLEX_ID, signInToNewComplex } from './newComplex';
 import type { Scene } from './scene';
 
 export const accountScenes: Scene[] = [
@@ -19,6 +20,8 @@ export const accountScenes: Scene[] = [
       await phone.press('Back to sign-in');
       await phone.press('Create an account');
       await capture('sign-up');
+      await phone.press('Create account');
+      await capture('sign-up-error');
     },
   },
   {
@@ -58,6 +61,28 @@ export const accountScenes: Scene[] = [
     },
   },
   {
+    complex: NEW_COMPLEX_ID,
+    run: async (phone, capture) => {
+      await signInToNewComplex(phone, {
+        userId: 'omar',
+        displayName: 'Omar Said',
+        unit: 'Apt 4',
+        status: 'removed',
+        rejectReason: 'Your lease ended on December 31.',
+      });
+      await phone.waitForText('Your membership has ended');
+      await capture('removed');
+    },
+  },
+  {
+    email: TEST_LOGINS.newcomer.email,
+    complex: 'missing-complex',
+    run: async (phone, capture) => {
+      await phone.waitForText("We can't reach your building");
+      await capture('connection-failed');
+    },
+  },
+  {
     email: TEST_LOGINS.resident.email,
     run: async (phone, capture) => {
       await phone.press('Profile');
@@ -87,8 +112,11 @@ export const accountScenes: Scene[] = [
   {
     email: 'maximiliana@example.com',
     run: async (phone, capture) => {
+      await phone.waitForText('Move-in and elevator');
+      await phone.setOffline(true);
       await phone.press('Profile');
-      await capture('profile-long');
+      await phone.waitForText("Your notification settings didn't load");
+      await capture('profile-long-offline');
     },
   },
   {

@@ -68,6 +68,10 @@ export const announcementScenes: Scene[] = [
       await phone.press('Make a correction');
       await capture('correction-form');
       await phone.press('Close');
+      await phone.press('Announcement options');
+      await phone.press('Delete');
+      await capture('deletion-confirmation');
+      await phone.press('Cancel');
       await phone.press('Back');
       await phone.press(/^Resolved · Elevators/);
       await phone.waitForText('Read by');

@@ -1,5 +1,6 @@
 import type { PreviewPhone } from '../automation/previewPhone';
 import { TEST_LOGINS } from '../testLogins';
+import { NEW_COMPLEX_ID, seedNewComplexMember, signInToNewComplex } from './newComplex';
 import type { Scene } from './scene';
 
 const ROSTER_CSV = `Harbor View residents
@@ -120,6 +121,37 @@ export const managementScenes: Scene[] = [
       await suspendCallable(phone, 'saveRosterEntries');
       await phone.press('Import 2 residents');
       await capture('roster-import-loading');
+    },
+  },
+  {
+    complex: NEW_COMPLEX_ID,
+    run: async (phone, capture) => {
+      const manager = { userId: 'ines', displayName: 'Ines Prado', unit: 'Office' };
+      await signInToNewComplex(phone, { ...manager, role: 'manager' });
+      await phone.waitForText('No announcements yet');
+      await capture('announcements-empty');
+      await phone.press('Notifications');
+      await capture('notifications-empty');
+      await phone.press('Back');
+      await openProperty(phone);
+      await capture('property-empty');
+      for (const [label, name] of [
+        [/^Roster/, 'roster-empty'],
+        [/^Audit log/, 'audit-log-empty'],
+        [/^Office card/, 'office-empty'],
+      ] as const) {
+        await phone.press(label);
+        await capture(name);
+        await phone.press('Back');
+      }
+      await phone.press('Verify', 'radio');
+      await capture('applicants-empty');
+      const applicant = { userId: 'ken', displayName: 'Ken Mori', unit: '12' };
+      await seedNewComplexMember({ ...applicant, status: 'pending', submittedAt: new Date() });
+      await phone.getControl(/^New notification/).waitFor();
+      await capture('push-banner');
+      await phone.waitForText('Have a list of who lives here?');
+      await capture('applicants-without-roster');
     },
   },
 ];

@@ -1,5 +1,9 @@
 import { boolean, object, string, type InferType } from 'yup';
 import type { SocialProvider } from './interfaces/Device';
+import { MINUTE_MS } from './time';
+
+/** The server refuses a deletion from a session whose last sign-in is older than this. */
+export const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 export type SignInMethod = SocialProvider | 'password';
 
@@ -13,7 +17,7 @@ export const passwordConfirmationSchema = object({
   password: string().required('Enter your password.'),
 });
 
-/** The result of signing in again, which deleting the Auth user requires. */
+/** The result of signing in again, which every deletion attempt requires. */
 export interface Reauthentication {
   appleAuthorizationCode?: string;
 }

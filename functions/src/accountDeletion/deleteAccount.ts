@@ -1,10 +1,11 @@
 import type { User } from '../../../src/domain/account';
-import { deletionOptionsSchema } from '../../../src/domain/accountDeletion';
+import { deletionOptionsSchema, MAX_SIGN_IN_AGE_MS } from '../../../src/domain/accountDeletion';
+import { AppError } from '../../../src/domain/errors';
 import type { Membership } from '../../../src/domain/membership';
 import type { Complex } from '../../../src/domain/property';
 import { idSchema } from '../../../src/domain/schema';
 import { requireRow } from '../core/authorization';
-import type { CallRequest, ServerContext } from '../core/context';
+import type { AuthenticatedRequest, ServerContext } from '../core/context';
 import { readRow } from '../core/documents';
 import { parseInput } from '../core/input';
 import { requireAnotherManager } from '../membership/requireAnotherManager';
@@ -13,6 +14,18 @@ import { createContactMask } from './contactMask';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
 
 const requestSchema = deletionOptionsSchema.shape({ complexId: idSchema });
+
+/** The app reauthenticates before every attempt, so this does not obstruct a retry. */
+function requireRecentSignIn({ userId, signedInAt }: AuthenticatedRequest): void {
+  const isRecent = Date.now() - signedInAt <= MAX_SIGN_IN_AGE_MS;
+  if (!isRecent) {
+    throw new AppError(
+      'unauthenticated',
+      `Recent sign-in required: userId=${userId}, signedInAt=${signedInAt}`,
+      "Please confirm it's you again to delete your account.",
+    );
+  }
+}
 
 /** Ends the user's access, so that they write nothing while the rest is deleted. */
 async function deleteMembership(
@@ -48,8 +61,10 @@ async function deleteMembership(
 /** Deletes the caller's data, and is safe to repeat. The app then deletes the Auth user. */
 export async function handleDeleteAccount(
   context: ServerContext,
-  { userId, data }: CallRequest,
+  request: AuthenticatedRequest,
 ): Promise<void> {
+  requireRecentSignIn(request);
+  const { userId, data } = request;
   const { complexId, ...options } = parseInput(requestSchema, data);
   await deleteMembership(context, userId, complexId);
 

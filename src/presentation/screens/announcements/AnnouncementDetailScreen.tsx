@@ -27,7 +27,7 @@ import { useAudienceLabel } from './useAudienceLabel';
 const TITLE = 'Announcement';
 
 function AnnouncementDetail({ announcement }: { announcement: Announcement }) {
-  const { createdAt, editedAt, resolutionNote } = announcement;
+  const { createdAt, editedAt, pinned, resolutionNote } = announcement;
   const { isManager } = useMember();
   const time = useTimeContext();
   const audienceLabel = useAudienceLabel()(announcement.towerIds);
@@ -62,10 +62,12 @@ function AnnouncementDetail({ announcement }: { announcement: Announcement }) {
                 </Text>
               ) : null}
             </Column>
-            <Row gap="sm" isWrapping>
-              {announcement.pinned && <Badge label="Pinned" tone="info" icon="push-pin" />}
-              <Badge label={audienceLabel} tone="neutral" icon="apartment" />
-            </Row>
+            {(pinned || !isUrgent) && (
+              <Row gap="sm" isWrapping>
+                {pinned && <Badge label="Pinned" tone="info" icon="push-pin" />}
+                {!isUrgent && <Badge label={audienceLabel} tone="neutral" icon="apartment" />}
+              </Row>
+            )}
             {resolutionNote ? <Notice tone="success" message={resolutionNote} /> : null}
             <Text selectable>{announcement.body}</Text>
             <PhotoGrid uris={announcement.imageUrls} />

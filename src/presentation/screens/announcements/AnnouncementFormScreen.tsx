@@ -38,7 +38,7 @@ const URGENCY_OPTIONS: Option<Urgency>[] = [
 
 const URGENCY_HINTS: Record<Urgency, string> = {
   normal: 'Notifies residents who have announcements turned on.',
-  urgent: 'Notifies everyone, and shows a red banner until they open it.',
+  urgent: "Notifies everyone, with a red banner until it's read.",
 };
 
 export function AnnouncementFormScreen() {
@@ -54,7 +54,7 @@ export function AnnouncementFormScreen() {
     const audienceSize = await announcements.countAudience(towerIds);
     confirmAction({
       title: `Alert ${formatCount(audienceSize, 'resident')}?`,
-      message: `This goes out right now to: ${getAudienceLabel(towerIds)}. Nobody can silence it.`,
+      message: `${getAudienceLabel(towerIds)} will get this right now. Nobody can silence it.`,
       confirmLabel: 'Send urgent alert',
       isDestructive: true,
       onConfirm: async () => sendInput(),

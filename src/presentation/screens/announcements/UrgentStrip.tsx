@@ -22,11 +22,13 @@ export function UrgentStrip({ announcement }: { announcement: Announcement }) {
   const audienceLabel = useAudienceLabel()(announcement.towerIds);
   const time = useTimeContext();
   return (
-    <Row gap="sm" style={[styles.strip, { backgroundColor: fill }]}>
-      <Icon name={resolvedAt ? 'check-circle' : 'warning'} size={18} color={text} />
-      <Text variant="captionStrong" color={text} numberOfLines={1} style={styles.audience}>
-        {joinDetails(getAlertStatusLabel(announcement), audienceLabel)}
-      </Text>
+    <Row isWrapping justify="space-between" style={[styles.strip, { backgroundColor: fill }]}>
+      <Row gap="sm" style={styles.status}>
+        <Icon name={resolvedAt ? 'check-circle' : 'warning'} size={18} color={text} />
+        <Text variant="captionStrong" color={text} style={styles.label}>
+          {joinDetails(getAlertStatusLabel(announcement), audienceLabel)}
+        </Text>
+      </Row>
       <Text variant="caption" color={text}>
         {formatAge(resolvedAt ?? createdAt, time)}
       </Text>
@@ -35,6 +37,7 @@ export function UrgentStrip({ announcement }: { announcement: Announcement }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: SPACING.lg, paddingVertical: 9 },
-  audience: { flex: 1 },
+  strip: { columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 9 },
+  status: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
 });

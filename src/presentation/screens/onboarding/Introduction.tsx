@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
 
 export function Introduction({ title, message }: { title: string; message: string }) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.introduction}>
       <Text role="heading" variant="display">
         {title}
       </Text>
@@ -11,3 +13,5 @@ export function Introduction({ title, message }: { title: string; message: strin
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { marginBottom: SPACING.sm } });

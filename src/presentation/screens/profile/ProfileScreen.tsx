@@ -1,47 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { use } from 'react';
-import { joinDetails } from '../../../domain/text';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollContent } from '../../components/frame/ScrollContent';
+import { IconButton } from '../../components/IconButton';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useMembership, useTowerName, useUser } from '../../hooks/useAccount';
+import { useMembership, useUser } from '../../hooks/useAccount';
 import { useSaveSetting } from '../../hooks/useRequest';
 import { MemberContext, useServices } from '../../providers/contexts';
+import { useFormatResidence } from '../admin/useFormatResidence';
 import { useOpenAccountDeletion } from './deletion/useOpenAccountDeletion';
 import { NotificationPreferences } from './NotificationPreferences';
 import { useConfirmSignOut } from './useConfirmSignOut';
 
 function IdentityCard() {
-  const { navigate } = useNavigation();
   const { displayName, email } = useUser();
-  const { towerId, unit, role } = useMembership();
-  const towerName = useTowerName()(towerId);
+  const membership = useMembership();
+  const formatResidence = useFormatResidence();
   return (
     <Card>
-      <Row gap="md">
+      {/* Text that does not fit beside the avatar moves below it, and takes the full width. */}
+      <Row gap="md" isWrapping>
         <Avatar name={displayName} size={56} isOwn />
-        <Column isFlexible>
+        <Column style={styles.identity}>
           <Text variant="subheading">{displayName}</Text>
           <Text variant="caption" isSecondary>
-            {role === 'manager' ? 'Management' : joinDetails(towerName, `Unit ${unit}`)}
+            {membership.role === 'manager' ? 'Management' : formatResidence(membership)}
           </Text>
           <Text variant="caption" isSecondary numberOfLines={1}>
             {email}
           </Text>
         </Column>
-        <Button
-          label="Edit"
-          accessibilityLabel="Edit profile"
-          variant="text"
-          onPress={() => navigate('EditProfile')}
-        />
       </Row>
     </Card>
   );
@@ -57,8 +52,11 @@ export function ProfileScreen() {
   const confirmSignOut = useConfirmSignOut();
   const openAccountDeletion = useOpenAccountDeletion();
 
+  const editButton = (
+    <IconButton icon="edit" label="Edit profile" onPress={() => navigate('EditProfile')} />
+  );
   return (
-    <Screen header={<Header title="Profile" />}>
+    <Screen header={<Header title="Profile" trailing={editButton} />}>
       <ScrollContent>
         <IdentityCard />
         <Section>
@@ -107,3 +105,5 @@ export function ProfileScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ identity: { maxWidth: '100%' } });

@@ -21,7 +21,7 @@ export function DeletionStatusScreen() {
     return (
       <Screen isSurface>
         <ScrollContent>
-          <Column isFlexible gap="sm" align="center" justify="center">
+          <Column isFlexible gap="md" align="center" justify="center">
             <ActivityIndicator aria-label="Deleting" size="large" color={colors.primary} />
             <Text role="heading" variant="heading" isCentered>
               Deleting your account
