@@ -24,6 +24,7 @@ export async function seedNewComplexMember(person: Person): Promise<string> {
   await context.firestore.doc(`towers/${towerId}`).set({ complexId, name: 'North', sort: 0 });
   await context.auth.createUser({ uid: person.userId, email, password: TEST_PASSWORD });
   await writeMember(context, { ...person, complexId, email, towerId });
+  await context.firestore.terminate();
   return email;
 }
 

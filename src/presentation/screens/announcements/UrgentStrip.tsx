@@ -24,7 +24,7 @@ export function UrgentStrip({ announcement }: { announcement: Announcement }) {
   return (
     <Row isWrapping justify="space-between" style={[styles.strip, { backgroundColor: fill }]}>
       <Row gap="sm" style={styles.status}>
-        <Icon name={resolvedAt ? 'check-circle' : 'warning'} size={18} color={text} />
+        <Icon name={resolvedAt ? 'check-circle' : 'warning'} size={18} isInline color={text} />
         <Text variant="captionStrong" color={text} style={styles.label}>
           {joinDetails(getAlertStatusLabel(announcement), audienceLabel)}
         </Text>

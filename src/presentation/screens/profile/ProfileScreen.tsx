@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { use } from 'react';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/frame/Header';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollContent } from '../../components/frame/ScrollContent';
-import { IconButton } from '../../components/IconButton';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useMembership, useUser } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSaveSetting } from '../../hooks/useRequest';
 import { MemberContext, useServices } from '../../providers/contexts';
 import { useFormatResidence } from '../admin/useFormatResidence';
@@ -20,24 +20,35 @@ import { NotificationPreferences } from './NotificationPreferences';
 import { useConfirmSignOut } from './useConfirmSignOut';
 
 function IdentityCard() {
+  const { navigate } = useNavigation();
   const { displayName, email } = useUser();
   const membership = useMembership();
   const formatResidence = useFormatResidence();
+  const isLargeText = useIsLargeText();
+  const details = (
+    <Column isFlexible={!isLargeText}>
+      <Text variant="subheading">{displayName}</Text>
+      <Text variant="caption" isSecondary>
+        {membership.role === 'manager' ? 'Management' : formatResidence(membership)}
+      </Text>
+      <Text variant="caption" isSecondary numberOfLines={1} ellipsizeMode="middle">
+        {email}
+      </Text>
+    </Column>
+  );
   return (
     <Card>
-      {/* Text that does not fit beside the avatar moves below it, and takes the full width. */}
-      <Row gap="md" isWrapping>
+      <Row gap="md" justify="space-between">
         <Avatar name={displayName} size={56} isOwn />
-        <Column style={styles.identity}>
-          <Text variant="subheading">{displayName}</Text>
-          <Text variant="caption" isSecondary>
-            {membership.role === 'manager' ? 'Management' : formatResidence(membership)}
-          </Text>
-          <Text variant="caption" isSecondary numberOfLines={1}>
-            {email}
-          </Text>
-        </Column>
+        {!isLargeText && details}
+        <Button
+          label="Edit"
+          accessibilityLabel="Edit profile"
+          variant="text"
+          onPress={() => navigate('EditProfile')}
+        />
       </Row>
+      {isLargeText && details}
     </Card>
   );
 }
@@ -52,11 +63,8 @@ export function ProfileScreen() {
   const confirmSignOut = useConfirmSignOut();
   const openAccountDeletion = useOpenAccountDeletion();
 
-  const editButton = (
-    <IconButton icon="edit" label="Edit profile" onPress={() => navigate('EditProfile')} />
-  );
   return (
-    <Screen header={<Header title="Profile" trailing={editButton} />}>
+    <Screen header={<Header title="Profile" />}>
       <ScrollContent>
         <IdentityCard />
         <Section>
@@ -105,5 +113,3 @@ export function ProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ identity: { maxWidth: '100%' } });

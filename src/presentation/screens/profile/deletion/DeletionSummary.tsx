@@ -31,7 +31,7 @@ function ItemList({ title, items, icon, iconColor }: ItemListProps) {
       </Text>
       {items.map(item => (
         <Row key={item} gap="sm" align="flex-start">
-          <Icon name={icon} size={20} color={iconColor} />
+          <Icon name={icon} size={20} isInline color={iconColor} />
           <Column isFlexible>
             <Text isSecondary>{item}</Text>
           </Column>
