@@ -6,6 +6,7 @@ import { SCENES_BY_FEATURE } from '../dev/screenshots';
 import { writeContactSheets } from '../dev/screenshots/contactSheet';
 import type { Scene } from '../dev/screenshots/scene';
 import { withTextScale } from '../dev/screenshots/textScale';
+import { findSmallControls } from '../dev/screenshots/touchTargets';
 import { addCleanup, runCommand, UsageError } from './lib/command';
 import { startDemoStack } from './lib/demoStack';
 import { selectTestPorts } from './lib/emulators';
@@ -61,6 +62,9 @@ async function captureFeature(browser: Browser, feature: string, scenes: Scene[]
         await waitForContent(page, name.includes('loading'));
         await captureVariants(page, `${outputDirectory}/${name}`);
         names.push(name);
+        for (const control of await findSmallControls(page)) {
+          console.warn(`Touch target is too small: screen=${feature}/${name}, control=${control}`);
+        }
       });
     } catch (error) {
       failureCount += 1;

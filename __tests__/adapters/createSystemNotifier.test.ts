@@ -8,7 +8,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { Push } from '../../src/domain/interfaces/PushGateway';
 import { createSystemNotifier } from '../../src/infrastructure/adapters/phone/createSystemNotifier';
-import { buildNotification } from '../../src/infrastructure/adapters/phone/notificationPayload';
+import { toSystemNotification } from '../../src/infrastructure/adapters/phone/notificationPayload';
 
 jest.mock('react-native-notify-kit', () => ({
   __esModule: true,
@@ -38,7 +38,7 @@ const PUSH: Push = {
   isUrgent: false,
   collapseKey: 'announcement-1',
 };
-const TAP_EVENT = { type: EventType.PRESS, detail: { notification: buildNotification(PUSH) } };
+const TAP_EVENT = { type: EventType.PRESS, detail: { notification: toSystemNotification(PUSH) } };
 
 async function showPush(overrides: Partial<Push>): Promise<Notification | undefined> {
   await createSystemNotifier().showNotification({ ...PUSH, ...overrides });

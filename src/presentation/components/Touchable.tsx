@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. It replaces the content, so it includes whatever matters there. */
   label: string;
   style?: StyleProp<ViewStyle>;

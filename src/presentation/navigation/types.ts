@@ -11,14 +11,7 @@ import type { ModerationRoutes } from '../screens/moderation/routes';
 import type { OnboardingRoutes } from '../screens/onboarding/routes';
 import type { ProfileRoutes } from '../screens/profile/routes';
 
-export const TAB_NAMES = [
-  'Announcements',
-  'Community',
-  'Marketplace',
-  'LostFound',
-  'Maintenance',
-] as const;
-export type TabName = (typeof TAB_NAMES)[number];
+export type TabName = 'Announcements' | 'Community' | 'Marketplace' | 'LostFound' | 'Maintenance';
 
 type HomeRoutes = {
   Home: { screen: TabName } | undefined;

@@ -7,7 +7,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { SystemNotifier } from '../../../domain/interfaces/Device';
 import type { PermissionState, Push } from '../../../domain/interfaces/PushGateway';
-import { buildNotification, NOTIFICATION_CHANNELS, parsePush } from './notificationPayload';
+import { toSystemNotification, NOTIFICATION_CHANNELS, parsePush } from './notificationPayload';
 
 const PERMISSION_STATES: Record<AuthorizationStatus, PermissionState> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -56,7 +56,7 @@ export function createSystemNotifier(): SystemNotifier {
 
     async showNotification(push) {
       await notifee.createChannels(NOTIFICATION_CHANNELS);
-      await notifee.displayNotification(buildNotification(push));
+      await notifee.displayNotification(toSystemNotification(push));
     },
 
     async clearNotifications() {

@@ -29,7 +29,7 @@ export const NOTIFICATION_CHANNELS = [URGENT_CHANNEL, ACTIVITY_CHANNEL];
 
 const ACCENT_COLORS = { normal: '#1E40AF', urgent: '#B91C1C' };
 
-export function buildNotification(push: Push): Notification {
+export function toSystemNotification(push: Push): Notification {
   const body = escapeText(push.text);
   return {
     // Both platforms replace a displayed notification that has the same id.
@@ -54,7 +54,7 @@ export function buildNotification(push: Push): Notification {
   };
 }
 
-/** Returns null for a notification that `buildNotification` did not build. */
+/** Returns null for a notification that `toSystemNotification` did not build. */
 export function parsePush(notification: Notification | undefined): Push | null {
   const json = notification?.data?.push;
   return typeof json === 'string' ? JSON.parse(json) : null;

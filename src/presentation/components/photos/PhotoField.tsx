@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '../../../domain/interfaces/Device';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePickPhotos } from '../../hooks/usePickPhotos';
 import { useColors } from '../../hooks/useTheme';
 import { useServices } from '../../providers/contexts';
 import { Field, type FieldErrorProps } from '../forms/Field';
@@ -37,7 +37,7 @@ interface PhotoFieldProps extends FieldErrorProps {
 export function PhotoField({ uris, maxCount, onChange, hasCover, ...field }: PhotoFieldProps) {
   const colors = useColors();
   const { photos, device } = useServices();
-  const picker = usePhotoPicker(pickedUris => onChange([...uris, ...pickedUris]));
+  const picker = usePickPhotos(pickedUris => onChange([...uris, ...pickedUris]));
   const canChooseCover = hasCover && uris.length > 1;
   const withoutUri = (uri: string) => uris.filter(other => other !== uri);
 

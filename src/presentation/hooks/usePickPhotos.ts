@@ -3,14 +3,14 @@ import type { PhotoSource } from '../../domain/interfaces/Device';
 import { useServices } from '../providers/contexts';
 import { useRequest } from './useRequest';
 
-interface PhotoPickerResult {
+interface PickPhotosResult {
   pickPhotos(source: PhotoSource, maxCount: number): void;
   isPicking: boolean;
   /** The source whose permission was refused at the last attempt. */
   deniedSource: PhotoSource | null;
 }
 
-export function usePhotoPicker(onPicked: (uris: string[]) => void): PhotoPickerResult {
+export function usePickPhotos(onPicked: (uris: string[]) => void): PickPhotosResult {
   const { photos } = useServices();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const { runRequest, isRunning } = useRequest({ worksOffline: true });
