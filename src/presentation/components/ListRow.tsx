@@ -30,11 +30,13 @@ interface SwitchRowProps extends RowContentProps {
   onChange(value: boolean): void;
 }
 
-function RowContent({ title, subtitle, icon, tone }: RowContentProps) {
-  const isLargeText = useIsLargeText();
+function RowContent(props: RowContentProps & { hasTrailing: boolean }) {
+  const { title, subtitle, icon, tone, hasTrailing } = props;
+  // Between an icon and a control, large text would break inside its words.
+  const isIconHidden = useIsLargeText() && hasTrailing;
   return (
     <>
-      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
+      {icon && !isIconHidden && <IconTile icon={icon} tone={tone} />}
       <Column isFlexible>
         <Text>{title}</Text>
         {subtitle ? (
@@ -52,7 +54,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
   if (!onPress) {
     return (
       <View style={styles.row}>
-        <RowContent {...content} />
+        <RowContent {...content} hasTrailing={!!trailing} />
         {trailing}
       </View>
     );
@@ -63,7 +65,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
       onPress={() => onPress()}
       style={styles.row}
     >
-      <RowContent {...content} />
+      <RowContent {...content} hasTrailing={trailing !== null} />
       {trailing === undefined ? (
         <Icon name="chevron-right" color={colors.secondaryText} />
       ) : (
@@ -84,7 +86,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <RowContent {...content} />
+      <RowContent {...content} hasTrailing />
       <Toggle isOn={value} />
     </Touchable>
   );

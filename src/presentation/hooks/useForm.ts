@@ -52,7 +52,6 @@ export interface Form<Values> extends FormStatus {
   values: Values;
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   setValues(changes: Partial<Values>): void;
-  getError(name: keyof Values & string): string | undefined;
   /** For a `Field` around a control that is not a text input. */
   getErrorProps(name: keyof Values & string): ErrorProps;
   getFieldProps(name: TextFieldName<Values>): ErrorProps & {
@@ -132,17 +131,13 @@ export function useForm<Values extends object, Input>(
     setValues({ [name]: value } as Partial<Values>);
   }
 
-  function getError(name: keyof Values): string | undefined {
-    const error = formik.errors[name];
-    return typeof error === 'string' ? error : undefined;
-  }
-
   function getErrorProps(name: keyof Values & string): ErrorProps {
+    const error = formik.errors[name];
     return {
       ref: field => {
         fields.current.set(name, field);
       },
-      error: getError(name),
+      error: typeof error === 'string' ? error : undefined,
     };
   }
 
@@ -177,7 +172,6 @@ export function useForm<Values extends object, Input>(
       !isSent.current && draftStatus === 'none' && !isEqual(latestValues.current, initialValues),
     setValue,
     setValues,
-    getError,
     getErrorProps,
     focusField,
     submitForm,

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useColors } from '../../hooks/useTheme';
 import { TRANSITION_DURATION_MS, useTransition } from '../../hooks/useTransition';
@@ -86,7 +87,13 @@ export function BottomSheet({ isOpen, onClose, onClosed, ...props }: BottomSheet
           ]}
         >
           <Row gap="sm" style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.title}
+            >
               {isPrompting ? DISCARD_TITLE : props.title}
             </Text>
             <IconButton
