@@ -50,6 +50,11 @@ describe('findMentionQuery', () => {
     text => expect(findQueryAtEnd(text)).toBeNull(),
   );
 
+  it.each(['Thanks @Li Wei!', '@Li Wei, w', '@李明，'])(
+    'finds nothing after the punctuation in %j',
+    text => expect(findQueryAtEnd(text)).toBeNull(),
+  );
+
   it('finds nothing after a picked mention', () => {
     expect(findMentionQuery(GREETING, 13)).toBeNull();
   });

@@ -4,6 +4,7 @@ import { MENTION_SIGN_PATTERN, shiftMention, type Mention, type MentionText } fr
 // An "@" after one of these belongs to an e-mail address.
 const ADDRESS_CHARACTER_PATTERN = /[\w\u00c0-\u024f]/;
 const NAME_START_PATTERN = new RegExp(`${MENTION_SIGN_PATTERN.source}(?!\\s)`, 'g');
+const NAME_END_PATTERN = /[\n.,;:!?、。，！？]/;
 
 export interface TextRange {
   start: number;
@@ -32,7 +33,7 @@ export function findMentionQuery(content: MentionText, cursorIndex: number): Men
   const text = content.text.slice(0, cursorIndex);
   const name = text.split(MENTION_SIGN_PATTERN).at(-1) ?? '';
   const start = text.length - name.length - 1;
-  const isName = name.length <= ACCOUNT_LIMITS.maxNameLength && !name.includes('\n');
+  const isName = name.length <= ACCOUNT_LIMITS.maxNameLength && !NAME_END_PATTERN.test(name);
   return isName && findTypedMentionIndexes({ ...content, text }).includes(start)
     ? { start, end: text.length, name }
     : null;
