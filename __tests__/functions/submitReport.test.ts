@@ -86,14 +86,14 @@ describe('a post', () => {
     post = await seedPost(author);
   });
 
-  const isHidden = async () => (await readDocument(`posts/${post.id}`)).hidden;
+  const readHiddenFlag = async () => (await readDocument(`posts/${post.id}`)).hidden;
 
   it('stays visible below the threshold', async () => {
     await seedReports(post, AUTO_HIDE_REPORT_COUNT - 2);
 
     await submitReport(reporter, post);
 
-    expect(await isHidden()).toBe(false);
+    expect(await readHiddenFlag()).toBe(false);
   });
 
   it('is hidden by concurrent reports', async () => {
@@ -101,7 +101,7 @@ describe('a post', () => {
 
     await Promise.all(reporters.map(other => submitReport(other, post)));
 
-    expect(await isHidden()).toBe(true);
+    expect(await readHiddenFlag()).toBe(true);
   });
 
   it('does not count dismissed reports', async () => {
@@ -109,7 +109,7 @@ describe('a post', () => {
 
     await submitReport(reporter, post);
 
-    expect(await isHidden()).toBe(false);
+    expect(await readHiddenFlag()).toBe(false);
   });
 
   it('keeps one report per reporter', async () => {

@@ -79,6 +79,7 @@ describe('the banner for a new post', () => {
     app = await launchFeed(resident, { pushGateway });
     await app.press('Events', 'radio');
     await app.findByText('Nothing in Events yet');
+    await waitUntil(() => pushGateway.receiveListeners.size > 0);
   });
 
   function emitPostPush(category) {
@@ -150,8 +151,11 @@ describe('a mention', () => {
   });
 
   it('reads "Former resident" once they have left', async () => {
-    const leaver = await seedResident(complex, { displayName: 'Tom Becker', status: 'removed' });
-    await seedPost(resident, buildResolvedText('Hi @Tom Becker', leaver));
+    const formerResident = await seedResident(complex, {
+      displayName: 'Tom Becker',
+      status: 'removed',
+    });
+    await seedPost(resident, buildResolvedText('Hi @Tom Becker', formerResident));
 
     const app = await launchFeed(resident);
 

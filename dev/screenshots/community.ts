@@ -70,6 +70,9 @@ export const communityScenes: Scene[] = [
       await phone.waitForText('Daily limit reached');
       await capture('daily-limit');
       await phone.press('Close');
+      await phone.press('New post');
+      await capture('restored-draft');
+      await phone.press('Close');
       await phone.press('Recommendations', 'radio');
       await phone.press(/^Open Maximiliana/);
       await capture('long-post');

@@ -25,6 +25,8 @@ export const conversationScenes: Scene[] = [
       await phone.press(/^Report/);
       await phone.press(/Is it this model/, 'checkbox');
       await capture('report-picker');
+      await phone.press('Continue with 1 message');
+      await capture('report-form');
     },
   },
   {

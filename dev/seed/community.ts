@@ -33,8 +33,8 @@ const POSTS: DemoPost[] = [
         text: 'Yes! He was on time and finished in an hour. I’ll leave his card at the front desk.',
         ageHours: 0.5,
       },
-      { authorId: 'li', text: '@María García didn’t you need one too?', ageHours: 0.4 },
-      { authorId: 'maria', text: 'I do. Shall we book him for the same morning?', ageHours: 0.3 },
+      { authorId: 'li', text: 'That sounds like good news for @María García too.', ageHours: 0.4 },
+      { authorId: 'maria', text: 'It is! Shall we book him for the same morning?', ageHours: 0.3 },
       {
         authorId: 'elena',
         text: 'Tell the office the day, and we’ll have a visitor parking pass ready.',

@@ -75,7 +75,7 @@ async function copyConversation(
   const messages = await Promise.all(
     [...new Set(messageIds)].map(id => copyMessage(context, complexId, targetId, id)),
   );
-  messages.sort((a, b) => a.sentAt - b.sentAt);
+  messages.sort((first, second) => first.sentAt - second.sentAt);
   const evidence = { title: null, text: '', mentionUserIds: [], imageUrls: [], messages };
   return { authorId, postId: null, evidence };
 }

@@ -4,6 +4,7 @@ import { CATEGORY_LABELS, type Category } from '../../../domain/category';
 import { ChipBar, ChipOptions, type Option } from '../../components/Chips';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { CATEGORY_APPEARANCE } from '../../constants/categories';
+import { useFloatingAction } from '../../hooks/useFloatingAction';
 import { useLiveList } from '../../hooks/useLiveList';
 import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
@@ -41,12 +42,11 @@ export function CommunityScreen() {
   const [category, setCategory] = useState<Category | null>(null);
   const list = useUnblockedList(useLiveList(useMemberServices().community.watchPosts(category)));
   const openComposer = () => navigate('NewPost', { category: category ?? 'general' });
+  const floatingAction = useFloatingAction(list, { label: 'New post', onPress: openComposer });
   useMutedPostBanners(category);
 
   return (
-    <TabScreen
-      floatingAction={list.isEmpty ? undefined : { label: 'New post', onPress: openComposer }}
-    >
+    <TabScreen floatingAction={floatingAction}>
       <ChipBar>
         <ChipOptions options={FILTER_OPTIONS} value={category} onChange={setCategory} />
       </ChipBar>

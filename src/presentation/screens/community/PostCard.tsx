@@ -52,7 +52,7 @@ export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
             onPress={openPost}
             style={styles.replies}
           >
-            <Icon name="chat-bubble-outline" size={18} color={colors.secondaryText} />
+            <Icon name="chat-bubble-outline" size={18} isInline color={colors.secondaryText} />
             <Text variant="caption" isSecondary>
               {replyLabel}
             </Text>

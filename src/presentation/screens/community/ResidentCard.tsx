@@ -55,8 +55,8 @@ function ProfileDetails({ profile }: { profile: ResidentProfile }) {
         </Column>
         {isManager && <Badge label="Staff" tone="info" icon="verified" />}
       </Column>
+      <Divider />
       <Column>
-        <Divider />
         <PhoneRow phone={profile.phone} />
         {!isOwn && !isManager && (
           <ActionList actions={[getBlockAction(profile.id)]} onClose={closeSheet} />

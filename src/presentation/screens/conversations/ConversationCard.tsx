@@ -10,7 +10,8 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { UnreadDot } from '../../components/UnreadDot';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -40,10 +41,11 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
   const { member, outbox } = useMemberSession();
   const { displayName } = useResident(getOtherParticipantId(conversation, member.userId));
   const subject = useSubjectSummary(conversation);
-  const age = formatAge(conversation.lastMessageAt, useTimeContext());
+  const isLargeText = useIsLargeText();
   const unsentEntry = useStore(outbox.store, ({ entries }) =>
     entries.find(entry => entry.conversationId === conversation.id && isUnsent(entry)),
   );
+  const age = formatAge(unsentEntry?.queuedAt ?? conversation.lastMessageAt, useTimeContext());
   const preview = unsentEntry
     ? `Not sent: ${buildExcerpt(unsentEntry.text)}`
     : formatLastMessage(conversation, member.userId);
@@ -55,13 +57,13 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
       onPress={() => navigate('Conversation', { conversationId: conversation.id })}
     >
       <Row gap="md">
-        <SubjectThumbnail subject={subject} size={60} />
+        {!isLargeText && <SubjectThumbnail subject={subject} size={60} />}
         <Column isFlexible>
-          <Row gap="sm">
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
+          <Row isWrapping={isLargeText} justify="space-between" style={styles.heading}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {displayName}
             </Text>
-            <Text variant="caption" isSecondary maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text variant="caption" isSecondary>
               {age}
             </Text>
           </Row>
@@ -73,8 +75,8 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
               variant={isUnread ? 'bodyStrong' : 'body'}
               isSecondary={!isUnread}
               color={unsentEntry && colors.tones.error.text}
-              numberOfLines={1}
-              style={styles.flexible}
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.preview}
             >
               {preview}
             </Text>
@@ -86,4 +88,8 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
   );
 });
 
-const styles = StyleSheet.create({ flexible: { flex: 1 } });
+const styles = StyleSheet.create({
+  heading: { columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+  preview: { flex: 1 },
+});

@@ -30,12 +30,8 @@ export function ReportMessagesScreen() {
   const isOverLimit = selectedCount > maxMessageCount;
 
   function continueReport(): void {
-    goBack();
-    openReportForm({
-      targetType: 'conversation',
-      targetId: conversationId,
-      messageIds: selectedIds,
-    });
+    const target = { targetId: conversationId, messageIds: selectedIds };
+    openReportForm({ ...target, targetType: 'conversation' }, goBack);
   }
 
   const footer = (
@@ -56,7 +52,7 @@ export function ReportMessagesScreen() {
       <View style={styles.notice}>
         <Notice
           icon="lock-outline"
-          message="Tap the messages to report. The office will see only the ones you choose."
+          message="Tap the messages to report. The office sees only those."
         />
       </View>
       <MessageList

@@ -3,10 +3,12 @@ import type { Conversation } from '../../../domain/conversation';
 import { joinDetails } from '../../../domain/text';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { GUTTER, SPACING } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useColors } from '../../hooks/useTheme';
 import { SubjectThumbnail } from './SubjectThumbnail';
 import { useOpenLinkedScreen } from './useOpenLinkedScreen';
@@ -17,6 +19,9 @@ export function SubjectBar({ conversation }: { conversation: Conversation }) {
   const colors = useColors();
   const subject = useSubjectSummary(conversation);
   const { title, detail, badge, isAvailable } = subject;
+  const isLargeText = useIsLargeText();
+  // At large text sizes, a badge would leave no room for the title.
+  const caption = joinDetails(isLargeText && badge?.label, detail);
 
   function openSubject(): void {
     if (conversation.subjectType === 'listing') {
@@ -34,19 +39,22 @@ export function SubjectBar({ conversation }: { conversation: Conversation }) {
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <SubjectThumbnail subject={subject} size={44} />
-      <Row isFlexible isWrapping gap="xs">
-        <Column style={styles.summary}>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {title}
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {title}
+        </Text>
+        {caption !== '' && (
+          <Text
+            variant="caption"
+            isSecondary
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {caption}
           </Text>
-          {detail !== '' && (
-            <Text variant="caption" isSecondary numberOfLines={1}>
-              {detail}
-            </Text>
-          )}
-        </Column>
-        {badge && <Badge {...badge} />}
-      </Row>
+        )}
+      </Column>
+      {badge && !isLargeText && <Badge {...badge} />}
       {isAvailable && <Icon name="chevron-right" color={colors.secondaryText} />}
     </Touchable>
   );
@@ -61,6 +69,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 2,
     borderBottomWidth: 1,
   },
-  // A long title is truncated, and the badge wraps only at large text sizes.
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

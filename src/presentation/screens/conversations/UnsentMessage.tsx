@@ -67,9 +67,9 @@ export function UnsentMessage(props: UnsentMessageProps) {
         )}
       </Touchable>
       {hasExplanation && isRefused && (
-        <Row justify="flex-end">
+        <Column align="flex-end">
           <DiscardButton conversationId={conversationId} />
-        </Row>
+        </Column>
       )}
     </Column>
   );

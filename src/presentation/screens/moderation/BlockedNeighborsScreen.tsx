@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ResidentLine } from '../../components/ResidentLine';
 import { Row } from '../../components/Stack';
 import { LiveList } from '../../components/states/LiveList';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useResident } from '../../hooks/useResident';
 import { useMemberServices } from '../../providers/contexts';
@@ -15,9 +16,10 @@ import { useBlockAction } from './useBlockAction';
 const BlockedNeighborCard = memo(function BlockedNeighborCardView({ userId }: { userId: string }) {
   const { displayName } = useResident(userId);
   const { label, onPress } = useBlockAction()(userId);
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <Row gap="md" justify="space-between">
+      <Row gap="md" justify="space-between" isWrapping={isLargeText}>
         <ResidentLine userId={userId} />
         <Button
           label={label}

@@ -58,21 +58,13 @@ function ReportLine({ report }: { report: Report }) {
 
 function ReportCardView({ group }: { group: ReportGroup }) {
   const { targetType, authorId, reports } = group;
-  const countLabel = formatCount(reports.length, 'report');
   const isHidden = targetType !== 'conversation' && reports.length >= AUTO_HIDE_REPORT_COUNT;
   return (
     <Card>
       <Row gap="sm" isWrapping>
         <Badge {...TARGET_BADGES[targetType]} tone="neutral" />
-        {isHidden ? (
-          <Badge
-            label={joinDetails(countLabel, 'Hidden for now')}
-            tone="error"
-            icon="visibility-off"
-          />
-        ) : (
-          <Badge label={countLabel} tone="warning" icon="outlined-flag" />
-        )}
+        <Badge label={formatCount(reports.length, 'report')} tone="warning" icon="outlined-flag" />
+        {isHidden && <Badge label="Hidden for now" tone="error" />}
       </Row>
       <Row gap="md" justify="space-between">
         <ResidentLine userId={authorId} />

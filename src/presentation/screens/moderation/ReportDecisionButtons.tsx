@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { REPORT_TARGET_NOUNS, type ReportSubject } from '../../../domain/report';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useResident } from '../../hooks/useResident';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
@@ -21,6 +22,7 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
   const { confirmAction } = useSheet();
   const showToast = useToast();
   const { displayName } = useResident(subject.authorId);
+  const buttonStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
   const isConversation = targetType === 'conversation';
   const description = `${displayName}'s ${REPORT_TARGET_NOUNS[targetType]}`;
 
@@ -49,14 +51,14 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping>
       <Button
         label="Dismiss"
         accessibilityLabel={`Dismiss reports on ${description}`}
         variant="outline"
         isCompact
         onPress={confirmDismissal}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         label={isConversation ? 'Handled' : 'Hide'}
@@ -66,10 +68,10 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
         icon={isConversation ? 'check' : 'visibility-off'}
         isCompact
         onPress={confirmEnforcement}
-        style={styles.button}
+        style={buttonStyle}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ halfWidth: { flex: 1 }, fullWidth: { width: '100%' } });

@@ -27,8 +27,13 @@ function describeDisclosure({ targetType, messageIds }: ReportTarget): string {
     : 'Only the office sees your report and your name.';
 }
 
+interface ReportFormProps {
+  target: ReportTarget;
+  onSent?(): void;
+}
+
 /** The content of a sheet that asks a resident why they are reporting. */
-export function ReportForm({ target }: { target: ReportTarget }) {
+export function ReportForm({ target, onSent }: ReportFormProps) {
   const { moderation } = useMemberServices();
   const { closeSheet } = useSheet();
   const showToast = useToast();
@@ -40,7 +45,10 @@ export function ReportForm({ target }: { target: ReportTarget }) {
       const { isDuplicate } = await moderation.submitReport(target, input);
       showToast(isDuplicate ? "You've already reported this" : 'Report sent to the office');
     },
-    onSuccess: closeSheet,
+    onSuccess: () => {
+      closeSheet();
+      onSent?.();
+    },
   });
   return (
     <>

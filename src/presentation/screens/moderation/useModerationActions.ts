@@ -10,7 +10,7 @@ import { useOpenReportForm } from './useOpenReportForm';
 export interface ModerationTarget extends ContentReference {
   authorId: string;
   isHidden: boolean;
-  isRemoved?: boolean;
+  isRemoved: boolean;
 }
 
 interface ModerationActions {
