@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import type { ColorPair, Palette } from '../constants/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING, TOUCH_TARGET } from '../constants/layout';
 import { MAX_FONT_SCALE } from '../constants/typography';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useColors } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,8 @@ function getButtonColors(variant: ButtonVariant, colors: Palette): ColorPair {
 export function Button({ label, variant = 'primary', icon, isLoading, ...props }: ButtonProps) {
   const colors = useColors();
   const { fill, text } = getButtonColors(variant, colors);
+  // At large text, the label needs the icon's width to avoid breaking inside a word.
+  const isIconHidden = useIsLargeText() || isLoading;
   return (
     <Touchable
       label={props.accessibilityLabel ?? label}
@@ -53,7 +56,7 @@ export function Button({ label, variant = 'primary', icon, isLoading, ...props }
       ]}
     >
       {isLoading && <ActivityIndicator color={text} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={text} />}
+      {!isIconHidden && icon && <Icon name={icon} size={20} color={text} />}
       <Text
         variant="bodyStrong"
         color={text}

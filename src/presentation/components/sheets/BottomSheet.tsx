@@ -90,7 +90,7 @@ export function BottomSheet({ isOpen, onClose, onClosed, ...props }: BottomSheet
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={3}
+              numberOfLines={4}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.title}
             >
