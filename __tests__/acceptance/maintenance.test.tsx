@@ -159,6 +159,14 @@ describe('the request form', () => {
     expect(openUrl).toHaveBeenCalledWith('tel:+12025550100');
   });
 
+  it("names the complex's emergency number when it has one", async () => {
+    resident = await seedResident(await seedComplex({ emergencyPhone: '911' }));
+
+    const app = await openForm();
+
+    expect(await app.findByText('Call the emergency number')).toBeOnTheScreen();
+  });
+
   it('follows a known issue instead of filing a duplicate', async () => {
     const areaId = (await seedArea(complex)).id;
     const request = await seedRequest(await seedResident(complex), { areaId });

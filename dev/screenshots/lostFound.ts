@@ -26,6 +26,10 @@ export const lostFoundScenes: Scene[] = [
       await capture('own-options');
       await phone.press('Edit item');
       await capture('edit');
+      await phone.press('Close');
+      await phone.press('Options');
+      await phone.press('Delete item');
+      await capture('delete');
     },
   },
   {
@@ -41,6 +45,18 @@ export const lostFoundScenes: Scene[] = [
       await phone.press('Report a found item');
       await phone.press('Post item');
       await capture('form-errors');
+    },
+  },
+  {
+    email: 'sam@example.com',
+    run: async (phone, capture) => {
+      await phone.press('Lost & Found', 'tab');
+      await phone.waitForText('Miso');
+      await phone.setOffline(true);
+      await capture('offline');
+      await phone.press('Found', 'radio');
+      await phone.waitForText('Try again');
+      await capture('offline-not-saved');
     },
   },
 ];

@@ -145,7 +145,7 @@ export const maintenanceScenes: Scene[] = [
       await phone.press('Reset filters');
       await phone.press('Open');
       await capture('manager-filter');
-      await phone.press('Resolved', 'radio');
+      await phone.press('Still broken', 'radio');
       await phone.press(/^Dryer 3/);
       await capture('manager-still-broken');
       await phone.press('Reopen');
@@ -153,7 +153,7 @@ export const maintenanceScenes: Scene[] = [
       await capture('manager-reopen-error');
       await phone.press('Close sheet');
       await phone.press('Back');
-      await chooseFilter(phone, 'Resolved', 'Open');
+      await chooseFilter(phone, 'Still broken', 'Open');
       await chooseFilter(phone, 'All areas', 'Gym');
       await capture('manager-long-row');
       await phone.press('Insights');

@@ -1,8 +1,15 @@
+import type { Listing } from '../../src/domain/listing';
 import { buildListingTokens, MAX_SKIPPED_LISTING_COUNT } from '../../src/domain/listingSearch';
 import { connectToEmulators, withoutTriggers } from '../emulatorServer';
 import { getHoursAgo } from '../seed/demoContext';
 import { TEST_LOGINS } from '../testLogins';
 import type { Scene } from './scene';
+
+async function updateListing(listingId: string, changes: Partial<Listing>): Promise<void> {
+  const { firestore } = connectToEmulators();
+  await firestore.doc(`listings/${listingId}`).update(changes);
+  await firestore.terminate();
+}
 
 /** Adds copies of a sold listing, newest first. Only their seller sees them, under Mine. */
 async function addSoldListings(titles: string[]): Promise<void> {
@@ -106,6 +113,16 @@ export const marketplaceScenes: Scene[] = [
       await phone.press('Mine', 'radio');
       await phone.press(/^Kids' bike/);
       await capture('own-reserved');
+      await phone.press('Back');
+      await phone.press('All', 'radio');
+      await phone.press(/^Giant teddy bear/);
+      await updateListing('teddy', { status: 'sold' });
+      await phone.waitForText('This item has been sold.');
+      await capture('detail-sold');
+      await updateListing('teddy', { hidden: true });
+      await phone.waitForText('No longer available');
+      await capture('detail-unavailable');
+      await updateListing('teddy', { status: 'open', hidden: false });
     },
   },
   {

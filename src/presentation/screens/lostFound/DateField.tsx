@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },

@@ -38,7 +38,7 @@ function Thumbnail({ uri }: { uri: string | undefined }) {
 function DetailLine({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Row gap="xs" style={styles.shrinking}>
-      <Icon name={icon} size={16} color={useColors().secondaryText} />
+      <Icon name={icon} size={16} isInline color={useColors().secondaryText} />
       <Text variant="caption" isSecondary numberOfLines={1} style={styles.shrinking}>
         {text}
       </Text>

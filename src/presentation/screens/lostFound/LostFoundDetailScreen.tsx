@@ -1,5 +1,5 @@
 import type { LostFoundItem } from '../../../domain/lostFound';
-import { formatAge, formatCalendarDate } from '../../../domain/time';
+import { formatCalendarDate } from '../../../domain/time';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -107,7 +107,7 @@ function LostFoundDetail({ item }: { item: LostFoundItem }) {
           subtitle={texts.date}
         />
       </Section>
-      <OwnerCard ownerId={posterId} detail={formatAge(item.createdAt, timeContext)} />
+      <OwnerCard ownerId={posterId} verb="Posted" createdAt={item.createdAt} />
       {isActive && <Notice icon="shield" message={texts.advice} />}
     </ItemScreen>
   );

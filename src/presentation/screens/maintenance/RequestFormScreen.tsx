@@ -51,12 +51,13 @@ function EmergencyNotice() {
   const { emergencyPhone, officePhone } = useComplex();
   const callPhone = useCallPhone();
   const phone = emergencyPhone ?? officePhone;
+  const label = emergencyPhone ? 'Call the emergency number' : 'Call the office';
   return (
     <Notice
       tone="warning"
       icon="phone-in-talk"
       message="A flood, a gas smell or someone trapped? Don't wait for a reply here."
-      action={phone ? { label: 'Call the office', onPress: () => callPhone(phone) } : undefined}
+      action={phone ? { label, onPress: () => callPhone(phone) } : undefined}
     />
   );
 }

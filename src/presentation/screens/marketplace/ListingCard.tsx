@@ -11,7 +11,7 @@ import { Column, Row } from '../../components/Stack';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -29,6 +29,7 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
   const colors = useColors();
   const { towerName } = useResident(listing.sellerId);
   const byline = joinDetails(towerName, formatAge(listing.createdAt, useTimeContext()));
+  const coverStyle = useIsLargeText() ? styles.wideCover : styles.cover;
   const terms = formatListingTerms(listing);
   const badge =
     hasStatusBadge && (getHiddenBadge(listing) ?? LISTING_STATUS_BADGES[listing.status]);
@@ -39,14 +40,10 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
       onPress={() => navigate('ListingDetail', { listingId: listing.id })}
       style={styles.card}
     >
-      <Photo uri={listing.photoUrls[0] ?? ''} size="thumbnail" style={styles.cover} />
+      <Photo uri={listing.photoUrls[0] ?? ''} size="thumbnail" style={coverStyle} />
       <Column style={styles.content}>
         <Row gap="xs" justify="space-between" isWrapping>
-          <Text
-            variant="subheading"
-            color={colors.primary}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Text variant="subheading" color={colors.primary}>
             {terms}
           </Text>
           {badge && <Badge {...badge} />}
@@ -92,6 +89,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   skeletonCard: { flex: 1 },
   cover: { aspectRatio: 8 / 7 },
+  wideCover: { aspectRatio: 2 },
   content: { flexGrow: 1, padding: SPACING.md },
   title: { flexGrow: 1, marginVertical: 2 },
 });

@@ -1,5 +1,4 @@
 import { isListingActive, type Listing, type ListingStatus } from '../../../domain/listing';
-import { formatAge } from '../../../domain/time';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -10,7 +9,6 @@ import { Text } from '../../components/Text';
 import { useMember } from '../../hooks/useAccount';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useColors } from '../../hooks/useTheme';
-import { useTimeContext } from '../../hooks/useTimeContext';
 import { useViewedTarget } from '../../hooks/useViewedTarget';
 import { useRouteParams } from '../../navigation/types';
 import { useMemberServices } from '../../providers/contexts';
@@ -71,7 +69,6 @@ function ListingDetail({ listing }: { listing: Listing }) {
   const { id, sellerId, tradeWish } = listing;
   const isSeller = useMember().userId === sellerId;
   const isActive = isListingActive(listing);
-  const age = formatAge(listing.createdAt, useTimeContext());
   const statusMessages = isSeller ? SELLER_STATUS_MESSAGES : NEIGHBOR_STATUS_MESSAGES;
   // A hidden listing has the moderation notice instead.
   const statusMessage = !listing.hidden && statusMessages[listing.status];
@@ -96,7 +93,7 @@ function ListingDetail({ listing }: { listing: Listing }) {
           <ListRow icon="swap-horiz" title={tradeWish} subtitle="Wanted in return" />
         </Section>
       )}
-      <OwnerCard ownerId={sellerId} detail={age} />
+      <OwnerCard ownerId={sellerId} verb="Listed" createdAt={listing.createdAt} />
       {isActive && <Notice icon="shield" message={SAFETY_ADVICE} />}
     </ItemScreen>
   );

@@ -29,6 +29,8 @@ const CONDITION_OPTIONS: Option<ListingCondition>[] = [
   { value: 'fair', label: 'Fair' },
 ];
 
+const FIELDS_AFTER_TITLE = { sell: 'price', trade: 'tradeWish', free: 'description' } as const;
+
 interface ListingFieldsProps {
   form: Form<ListingInput>;
   currency: string;
@@ -42,6 +44,8 @@ function PriceField({ form, currency }: ListingFieldsProps) {
       label="Price"
       prefix={getCurrencySymbol(currency)}
       inputMode={getMinorDigitCount(currency) === 0 ? 'numeric' : 'decimal'}
+      // The number pad on iOS has no return key unless one is named.
+      returnKeyType="done"
       hint={
         priceMinor === null ? undefined : `Neighbors will see ${formatPrice(priceMinor, currency)}`
       }
@@ -65,7 +69,9 @@ export function ListingFields({ form, currency }: ListingFieldsProps) {
         label="Title"
         placeholder="What is it?"
         lengthLimit={LISTING_LIMITS.maxTitleLength}
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.focusField(FIELDS_AFTER_TITLE[type])}
       />
       <Field label="Type">
         <SegmentedControl

@@ -11,6 +11,7 @@ import { LiveList } from '../../components/states/LiveList';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFloatingAction } from '../../hooks/useFloatingAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { TabScreen } from '../../navigation/TabScreen';
 import { ListingCard, ListingGridSkeleton } from './ListingCard';
 import { LISTING_TYPE_LABELS } from './listingDisplay';
@@ -40,6 +41,7 @@ export function MarketplaceScreen() {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const { key, list, isPaused, resumeSearch } = useListingSearch(filter, query);
+  const columnCount = useIsLargeText() ? 1 : 2;
 
   const createAction = { label: 'List an item', onPress: () => navigate('NewListing') };
   const resumeAction = { label: 'Search older listings', onPress: resumeSearch };
@@ -79,9 +81,9 @@ export function MarketplaceScreen() {
         <ChipOptions options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       </ChipBar>
       <LiveList
-        key={key}
+        key={`${columnCount}:${key}`}
         list={list}
-        numColumns={2}
+        numColumns={columnCount}
         topPadding={0}
         skeleton={<ListingGridSkeleton />}
         empty={isPaused ? noRecentResults : completeEmptyState}

@@ -14,6 +14,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useComplex } from '../../../hooks/useAccount';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useResident } from '../../../hooks/useResident';
 import { useColors } from '../../../hooks/useTheme';
 import { useTimeContext } from '../../../hooks/useTimeContext';
@@ -69,6 +70,7 @@ export const ManagerRequestCard = memo(function ManagerRequestCardView(
 ) {
   const { request, areaName, selectionState, onToggle } = props;
   const { navigate } = useNavigation();
+  const isLargeText = useIsLargeText();
   const { countryCode } = useComplex();
   const { displayName, address, phone, email } = useReporter(request);
   const detail = joinDetails(areaName, formatRequestAge(request, useTimeContext()));
@@ -106,8 +108,8 @@ export const ManagerRequestCard = memo(function ManagerRequestCardView(
         }
       >
         <Divider />
-        <Row gap="md">
-          <Column isFlexible>
+        <Row gap="md" isWrapping={isLargeText}>
+          <Column style={isLargeText ? styles.fullWidth : styles.flexible}>
             <Text variant="captionStrong" numberOfLines={1}>
               {displayName}
             </Text>
@@ -124,5 +126,7 @@ export const ManagerRequestCard = memo(function ManagerRequestCardView(
 
 const styles = StyleSheet.create({
   mark: { width: LEADING_SIZE, height: LEADING_SIZE },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   disabled: { opacity: 0.45 },
 });

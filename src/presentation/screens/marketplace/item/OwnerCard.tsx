@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { formatPhoneNumber } from '../../../../domain/phoneNumber';
+import { formatAge } from '../../../../domain/time';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { ResidentLine } from '../../../components/ResidentLine';
@@ -8,13 +9,20 @@ import { Column, Row } from '../../../components/Stack';
 import { SPACING } from '../../../constants/layout';
 import { useComplex, useMember } from '../../../hooks/useAccount';
 import { useCallPhone } from '../../../hooks/useCallPhone';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useMemberServices } from '../../../providers/contexts';
 
 interface OwnerCardProps {
   ownerId: string;
-  /** Follows the tower, such as "8 min ago". */
-  detail: string;
+  verb: 'Listed' | 'Posted';
+  createdAt: number;
+}
+
+/** Inside a sentence, "Yesterday" loses its capital and "Jan 7" keeps it. */
+function lowercaseRelativeAge(age: string): string {
+  return age.replace(/^(Just|Today|Yesterday)/, word => word.toLowerCase());
 }
 
 function PhoneRow({ phone, isOwn }: { phone: string; isOwn: boolean }) {
@@ -26,15 +34,17 @@ function PhoneRow({ phone, isOwn }: { phone: string; isOwn: boolean }) {
   return <ListRow icon="call" title={`Call ${formattedPhone}`} onPress={() => callPhone(phone)} />;
 }
 
-export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
+export function OwnerCard({ ownerId, verb, createdAt }: OwnerCardProps) {
   const { userId } = useMember();
+  const age = lowercaseRelativeAge(formatAge(createdAt, useTimeContext()));
+  const isLargeText = useIsLargeText();
   // Live, so that the phone number disappears as soon as its owner stops showing it.
   const { row: profile } = useLiveDocument(useMemberServices().residents.watchProfile(ownerId));
   return (
     <Section>
-      <Row gap="sm" isWrapping style={styles.owner}>
-        <Column style={styles.resident}>
-          <ResidentLine userId={ownerId} detail={detail} />
+      <Row gap="sm" isWrapping={isLargeText} style={styles.owner}>
+        <Column style={isLargeText ? styles.fullWidth : styles.flexible}>
+          <ResidentLine userId={ownerId} detail={`${verb} ${age}`} />
         </Column>
         {profile?.role === 'resident' && <Badge label="Verified" tone="success" icon="verified" />}
       </Row>
@@ -45,6 +55,6 @@ export function OwnerCard({ ownerId, detail }: OwnerCardProps) {
 
 const styles = StyleSheet.create({
   owner: { paddingVertical: SPACING.lg },
-  // A long name is truncated, and the badge wraps only at large text sizes.
-  resident: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
 });
