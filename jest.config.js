@@ -11,9 +11,13 @@ const ESM_PACKAGES = [
 ];
 
 const common = {
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/retryOnce.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/selectWorkerPorts.ts',
+    '<rootDir>/__tests__/support/failOnConsole.ts',
+  ],
 };
 
 module.exports = {
@@ -23,7 +27,6 @@ module.exports = {
     {
       ...common,
       displayName: 'server',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/{domain,store,rules,functions,scripts}/**/*.test.ts'],
       // No trigger runs in this project, so a test calls each handler itself.
       globals: { TEST_PROJECT_ID: 'demo-towerhall-handlers' },
@@ -32,7 +35,6 @@ module.exports = {
       ...common,
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      testEnvironment: 'node',
       testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
       testMatch: ['<rootDir>/__tests__/{acceptance,screens,adapters}/**/*.test.{ts,tsx}'],
       transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },

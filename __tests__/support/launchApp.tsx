@@ -3,7 +3,8 @@ import { configure, fireEvent, render, waitFor, within } from '@testing-library/
 import * as matchers from '@testing-library/react-native/matchers';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
+import { setImmediate } from 'node:timers/promises';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
@@ -46,6 +47,14 @@ function renderApps() {
 /** Choose a date with `fireEvent(app.getByTestId('date-picker'), 'confirm', '2027-03-01')`. */
 function TestDatePicker(props) {
   return <View testID="date-picker" {...props} />;
+}
+
+/**
+ * Resolves once the emulator has handled every earlier unsubscription, by waiting for its refusal
+ * of a read on the same stream. A stream that closes with listeners can fail the next commit.
+ */
+function waitForListenStream({ firestore }) {
+  return getDocFromServer(doc(firestore, 'unreadable/document')).catch(() => {});
 }
 
 function createActions(view) {
@@ -96,7 +105,11 @@ export async function launchApp({ complexId, email }, options = {}) {
       runningApps.delete(app);
       elementsById.delete(appId);
       renderApps();
-      await terminate(client.firestore);
+      // Sessions unsubscribe in a promise callback after the unmount.
+      await setImmediate();
+      if (!ports) {
+        await waitForListenStream(client);
+      }
       await deleteApp(client.app);
     },
     /** Starts the app again on the same device, with what it had stored. */

@@ -9,16 +9,22 @@ import { FUNCTIONS_BUILD_OPTIONS } from './functionsBuild';
 import { requireFreePort, requireProgram } from './prerequisites';
 import { startService } from './processes';
 
-const TEST_PORT_OFFSET = 100;
+/** No two base ports differ by a multiple of this, so shifted sets of ports do not overlap. */
+const PORT_OFFSET_STEP = 100;
 
 /** Moves this process and its children off the ports of `npm run dev`, so that both can run. */
 export function selectTestPorts(): void {
-  process.env.EXPO_PUBLIC_PORT_OFFSET = String(getPortOffset() + TEST_PORT_OFFSET);
+  process.env.EXPO_PUBLIC_PORT_OFFSET = String(getPortOffset() + PORT_OFFSET_STEP);
+}
+
+/** Returns one port offset per set of emulators, starting with this process's own. */
+export function listPortOffsets(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => getPortOffset() + index * PORT_OFFSET_STEP);
 }
 
 /** The CLI takes ports only from a configuration file, which must be in the project's root. */
-function writeEmulatorConfig(): string {
-  const ports = getPorts();
+function writeEmulatorConfig(portOffset: number): string {
+  const ports = getPorts(portOffset);
   const listenOn = (port: number) => ({ host: '127.0.0.1', port });
   const emulators = {
     ...firebaseConfig.emulators,
@@ -30,7 +36,7 @@ function writeEmulatorConfig(): string {
     eventarc: listenOn(ports.eventarc),
     tasks: listenOn(ports.tasks),
   };
-  const configPath = `.firebase.${getPortOffset()}.json`;
+  const configPath = `.firebase.${portOffset}.json`;
   writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
   addCleanup(async () => rmSync(configPath, { force: true }));
   return configPath;
@@ -49,31 +55,26 @@ function createCliStateDirectory(): string {
   return directory;
 }
 
-export async function startEmulators({ isWatching = false } = {}): Promise<void> {
-  requireProgram(['java'], 'Java 17 or newer');
-  const firebasePath = requireProgram(['firebase'], 'the Firebase CLI');
-  const ports = getPorts();
-  for (const [name, port] of Object.entries(ports)) {
+async function requireFreePorts(portOffset: number): Promise<void> {
+  for (const [name, port] of Object.entries(getPorts(portOffset))) {
     if (name !== 'metro') {
       await requireFreePort(port, `${name} emulator`);
     }
   }
+}
 
-  const functionsBuild = await createBuildContext(FUNCTIONS_BUILD_OPTIONS);
-  await functionsBuild.rebuild();
-  await (isWatching ? functionsBuild.watch() : functionsBuild.dispose());
-
+async function startFirebaseCli(firebasePath: string, portOffset: number): Promise<void> {
   const stateDirectory = createCliStateDirectory();
   await startService({
-    name: `emulators-${getPortOffset()}`,
+    name: `emulators-${portOffset}`,
     program: firebasePath,
     args: [
       'emulators:start',
       ...['--only', 'auth,firestore,functions'],
       ...['--project', DEMO_PROJECT_ID],
-      ...['--config', writeEmulatorConfig()],
+      ...['--config', writeEmulatorConfig(portOffset)],
       // Runs all functions in one process. Otherwise each has a cold start of several seconds.
-      ...['--inspect-functions', String(ports.inspector)],
+      ...['--inspect-functions', String(getPorts(portOffset).inspector)],
     ],
     environment: {
       NO_UPDATE_NOTIFIER: '1',
@@ -84,4 +85,20 @@ export async function startEmulators({ isWatching = false } = {}): Promise<void>
     },
     readyText: 'All emulators ready',
   });
+}
+
+/** Builds the functions, and starts an independent set of emulators for each of `portOffsets`. */
+export async function startEmulators({
+  isWatching = false,
+  portOffsets = [getPortOffset()],
+} = {}): Promise<void> {
+  requireProgram(['java'], 'Java 17 or newer');
+  const firebasePath = requireProgram(['firebase'], 'the Firebase CLI');
+  await Promise.all(portOffsets.map(requireFreePorts));
+
+  const functionsBuild = await createBuildContext(FUNCTIONS_BUILD_OPTIONS);
+  await functionsBuild.rebuild();
+  await (isWatching ? functionsBuild.watch() : functionsBuild.dispose());
+
+  await Promise.all(portOffsets.map(portOffset => startFirebaseCli(firebasePath, portOffset)));
 }
