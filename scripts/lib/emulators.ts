@@ -11,6 +11,7 @@ import { startService } from './processes';
 
 /** No two base ports differ by a multiple of this, so shifted sets of ports do not overlap. */
 const PORT_OFFSET_STEP = 100;
+const CLI_PRELOAD_PATH = path.resolve('scripts/lib/disableKeepAlive.js');
 
 /** Moves this process and its children off the ports of `npm run dev`, so that both can run. */
 export function selectTestPorts(): void {
@@ -77,6 +78,7 @@ async function startFirebaseCli(firebasePath: string, portOffset: number): Promi
       ...['--inspect-functions', String(getPorts(portOffset).inspector)],
     ],
     environment: {
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require "${CLI_PRELOAD_PATH}"`,
       NO_UPDATE_NOTIFIER: '1',
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
