@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message } from '../../../domain/conversation';
@@ -39,14 +39,12 @@ export function useThreadMessages(conversationId: string): LiveListResult<Thread
     }
   }, [outbox, conversationId, isLive]);
 
-  // Deferred, so that the write leaves before the list renders its bubble.
-  const shownEntries = useDeferredValue(entries);
   const rows = useMemo(() => {
-    const outgoingMessages = shownEntries
+    const outgoingMessages = entries
       .filter(entry => !messages.some(row => row.id === entry.id))
       .map(entry => ({ ...entry, senderId: member.userId, createdAt: entry.queuedAt }));
     return [...outgoingMessages.reverse(), ...messages];
-  }, [shownEntries, messages, member]);
+  }, [entries, messages, member]);
 
   return { ...list, rows };
 }
