@@ -136,7 +136,8 @@ export const marketplaceScenes: Scene[] = [
       await phone.waitForText('No recent matches');
       await capture('search-paused-empty');
       await phone.fill('Search listings', 'skates 7');
-      await phone.waitForText('the most recent matches');
+      await phone.waitForText('Skates, size 7');
+      await phone.waitForText('Search older listings');
       await capture('search-paused');
     },
   },

@@ -1,7 +1,8 @@
 import { ChipGroup, ChipOptions, type Option } from '../../components/Chips';
+import { ListPlaceholder } from '../../components/states/ListPlaceholder';
+import { CardSkeletons } from '../../components/states/Skeleton';
 import type { LiveListResult } from '../../hooks/useLiveList';
 import { useSheet } from '../../providers/SheetProvider';
-import { ListFallback } from './ListFallback';
 
 export interface Choice<Value> {
   value: Value;
@@ -21,7 +22,7 @@ interface ChoiceSheetProps<Value> extends Choice<Value> {
 export function ChoiceSheet<Value>({ list, onChange, ...props }: ChoiceSheetProps<Value>) {
   const { closeSheet } = useSheet();
   if (list && list.status !== 'ready') {
-    return <ListFallback list={list} />;
+    return <ListPlaceholder list={list} skeleton={<CardSkeletons count={1} />} />;
   }
   return (
     <ChipGroup>

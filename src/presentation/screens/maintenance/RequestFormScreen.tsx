@@ -19,6 +19,7 @@ import { Notice } from '../../components/Notice';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
+import { ListPlaceholder } from '../../components/states/ListPlaceholder';
 import { useComplex, useMember, useMembership } from '../../hooks/useAccount';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useForm } from '../../hooks/useForm';
@@ -26,7 +27,6 @@ import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/types';
 import { useMemberServices } from '../../providers/contexts';
 import { AreaIssues } from './knownIssues/AreaIssues';
-import { ListFallback } from './ListFallback';
 import { useAreas } from './useAreas';
 
 const TITLE = 'New request';
@@ -162,7 +162,7 @@ export function RequestFormScreen() {
     <Screen header={<Header title={TITLE} leading="close" />}>
       <ScrollContent>
         <EmergencyNotice />
-        {list.status === 'ready' ? <NoAreasPrompt /> : <ListFallback list={list} />}
+        {list.status === 'ready' ? <NoAreasPrompt /> : <ListPlaceholder list={list} />}
       </ScrollContent>
     </Screen>
   );

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildExcerpt } from '../../../domain/text';
 import type { ListingFilter } from '../../../infrastructure/services/marketplace.service';
+import { Button } from '../../components/Button';
 import { ChipBar, ChipOptions, type Option } from '../../components/Chips';
 import { SearchField } from '../../components/forms/SearchField';
-import { Notice } from '../../components/Notice';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { LiveList } from '../../components/states/LiveList';
 import { GUTTER, SPACING } from '../../constants/layout';
@@ -64,16 +64,17 @@ export function MarketplaceScreen() {
     icon: 'history',
     tone: 'neutral',
     title: 'No recent matches',
-    message: 'There are older listings still to look through.',
+    message: 'An older listing may still match.',
     action: resumeAction,
   };
   const completeEmptyState = query ? noResults : noListings;
-  const pausedNotice = isPaused && list.rows.length > 0 && (
-    <Notice icon="history" message="These are the most recent matches." action={resumeAction} />
+  const resumeButton = isPaused && list.rows.length > 0 && (
+    <Button {...resumeAction} icon="history" variant="tonal" isCompact />
   );
+  const floatingAction = useFloatingAction(list, isPaused ? undefined : createAction);
 
   return (
-    <TabScreen floatingAction={useFloatingAction(list, createAction)} footer={pausedNotice}>
+    <TabScreen floatingAction={floatingAction} footer={resumeButton}>
       <View style={styles.search}>
         <SearchField label="Search listings" value={searchText} onChangeText={setSearchText} />
       </View>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ListPlaceholder } from '../../../components/states/ListPlaceholder';
+import { CardSkeletons } from '../../../components/states/Skeleton';
 import { useIsOffline } from '../../../hooks/useConnection';
 import type { LiveListResult } from '../../../hooks/useLiveList';
-import { ListFallback } from '../ListFallback';
 
 interface TimelineCardProps<Row> {
   /** Newest first. The card shows it oldest first. */
@@ -17,7 +18,7 @@ interface TimelineCardProps<Row> {
 export function TimelineCard<Row>({ list, header, renderRow }: TimelineCardProps<Row>) {
   const isOffline = useIsOffline();
   if (list.status !== 'ready') {
-    return <ListFallback list={list} />;
+    return <ListPlaceholder list={list} skeleton={<CardSkeletons count={1} />} />;
   }
   return (
     <Card>

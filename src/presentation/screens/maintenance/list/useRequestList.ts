@@ -1,4 +1,5 @@
 import type { MaintenanceRequest, RequestFilter } from '../../../../domain/maintenance';
+import { useIsOffline } from '../../../hooks/useConnection';
 import { useLiveList, type LiveListResult } from '../../../hooks/useLiveList';
 import { useMemberServices } from '../../../providers/contexts';
 
@@ -32,5 +33,7 @@ export function useRequestList(filter: RequestFilter): RequestList {
   const leadingFilter: RequestFilter = isOpenFilter ? { ...filter, status: 'stillBroken' } : filter;
   const leadingList = useLiveList(maintenance.watchRequests(leadingFilter));
   const list = useLiveList(maintenance.watchRequests(filter));
-  return isOpenFilter ? concatenateLists(leadingList, list) : list;
+  // Rows that arrive above those on screen would push the list's header out of view.
+  const isLeadingListPending = !useIsOffline() && leadingList.status === 'loading';
+  return isOpenFilter && !isLeadingListPending ? concatenateLists(leadingList, list) : leadingList;
 }
