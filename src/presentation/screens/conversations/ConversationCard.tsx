@@ -59,8 +59,12 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
       <Row gap="md">
         {!isLargeText && <SubjectThumbnail subject={subject} size={60} />}
         <Column isFlexible>
-          <Row isWrapping={isLargeText} justify="space-between" style={styles.heading}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Row isWrapping={isLargeText} style={styles.heading}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={1}
+              style={isLargeText ? styles.fullWidth : styles.flexible}
+            >
               {displayName}
             </Text>
             <Text variant="caption" isSecondary>
@@ -76,7 +80,7 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
               isSecondary={!isUnread}
               color={unsentEntry && colors.tones.error.text}
               numberOfLines={isLargeText ? 2 : 1}
-              style={styles.preview}
+              style={styles.flexible}
             >
               {preview}
             </Text>
@@ -90,6 +94,6 @@ export const ConversationCard = memo(function ConversationCardView(props: Conver
 
 const styles = StyleSheet.create({
   heading: { columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
-  preview: { flex: 1 },
+  fullWidth: { width: '100%' },
+  flexible: { flex: 1, minWidth: 0 },
 });
