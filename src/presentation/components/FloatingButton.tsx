@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CONTROL_HEIGHT, GUTTER, RADIUS, SHADOW, SPACING } from '../constants/layout';
+import { CONTROL_HEIGHT, GUTTER, RADIUS, SHADOW } from '../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { Button, type ButtonProps } from './Button';
 
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: GUTTER,
     maxWidth: '90%',
-    paddingRight: SPACING.xl,
+    paddingHorizontal: 20,
     borderRadius: RADIUS.full,
     boxShadow: SHADOW.floating,
   },
