@@ -26,6 +26,8 @@ interface ListOptions<Row> {
   /** Ordered, and without a limit. */
   query: Query;
   pageSize?: number;
+  /** Keeps the rows that newer ones push past the limit. They stop following the server. */
+  keepsDisplacedRows?: boolean;
 }
 
 interface Page<Row> {
@@ -47,12 +49,18 @@ function findEndCursor(snapshot: QuerySnapshot, rowLimit: number): QueryDocument
   return snapshot.docs.filter(document => !document.metadata.hasPendingWrites).at(-1) ?? null;
 }
 
+/** Returns the `rows` after `endCursor`, and none if it is not among them, which would leave a gap. */
+function getRowsAfter<Row extends { id: string }>({ rows, endCursor }: Page<Row>): Row[] {
+  const cursorIndex = rows.findIndex(row => row.id === endCursor?.id);
+  return cursorIndex === -1 ? [] : rows.slice(cursorIndex + 1);
+}
+
 /**
  * Keeps one listener per page. Only the last page has a limit: the others are bounded by cursors,
  * so adding or removing a row changes the size of its page and never opens a gap between pages.
  */
 function subscribeToPages<Row extends { id: string }>(
-  { collection, query: listQuery }: ListOptions<Row>,
+  { collection, query: listQuery, keepsDisplacedRows }: ListOptions<Row>,
   pageSize: number,
   minRowCount: number,
   observer: LiveObserver<ListValue<Row>>,
@@ -79,8 +87,9 @@ function subscribeToPages<Row extends { id: string }>(
       page.isConnected = !snapshot.metadata.fromCache;
       if (page.isConnected) {
         page.isLoaded = true;
-        page.rows = snapshot.docs.flatMap(document => parsedRows.get(document.id) ?? []);
         page.endCursor = findEndCursor(snapshot, rowLimit);
+        const rows = snapshot.docs.flatMap(document => parsedRows.get(document.id) ?? []);
+        page.rows = keepsDisplacedRows ? [...rows, ...getRowsAfter(page)] : rows;
       }
       emitRows();
     }
@@ -109,7 +118,7 @@ function subscribeToPages<Row extends { id: string }>(
     }
     lastPage.unsubscribe();
     lastPage.unsubscribe = listenToPage(lastPage, query(lastPage.query, endAt(cursor)), Infinity);
-    appendPage(query(listQuery, startAfter(cursor)), pageSize);
+    appendPage(query(listQuery, startAfter(cursor)), getRowsAfter(lastPage).length + pageSize);
   }
 
   appendPage(listQuery, Math.max(pageSize, minRowCount));

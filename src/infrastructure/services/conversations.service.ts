@@ -60,6 +60,8 @@ export function createConversationsService({ client, complexId, member }: Member
           orderBy('createdAt', 'desc'),
         ),
         pageSize: MESSAGE_PAGE_SIZE,
+        // Dropping the oldest message for each new one would move every row of the thread.
+        keepsDisplacedRows: true,
       });
     },
 
