@@ -141,6 +141,14 @@ it('lists a pinned announcement above a newer one', async () => {
   expect(titles.map(title => title.props.children)).toEqual(['Title 1', 'Title 2']);
 });
 
+it('names the audience of an announcement whose tower was deleted', async () => {
+  await seedAnnouncement(manager, { towerIds: ['deleted-tower'] });
+
+  const app = await launchApp(manager);
+
+  expect(await app.findByText(/^Management · A former tower/)).toBeOnTheScreen();
+});
+
 it('attaches an uploaded photo to its announcement', async () => {
   const app = await launchApp(manager);
   await fillAnnouncement(app, 'New lobby');

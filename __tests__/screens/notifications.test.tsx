@@ -46,6 +46,16 @@ it('says so when the target is gone', async () => {
   expect(await app.findByText('No longer available')).toBeOnTheScreen();
 });
 
+it('tells a screen reader that a notification is urgent', async () => {
+  await seedNotification(resident, { type: 'urgent' });
+  const { app } = await launchWithGateway();
+
+  await app.press(/^Notifications/);
+
+  const name = /^Unread · Urgent · Test notification/;
+  expect(await app.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 it('marks all notifications as read', async () => {
   await Promise.all([seedNotification(resident), seedNotification(resident)]);
   const { app } = await launchWithGateway();

@@ -150,6 +150,7 @@ export const managementScenes: Scene[] = [
       await seedNewComplexMember({ ...applicant, status: 'pending', submittedAt: new Date() });
       await phone.getControl(/^New notification/).waitFor();
       await capture('push-banner');
+      await phone.getControl(/^New notification/).waitFor({ state: 'hidden' });
       await phone.waitForText('Have a list of who lives here?');
       await capture('applicants-without-roster');
     },

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Membership } from '../../../domain/membership';
 import { Avatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatResidence } from './useFormatResidence';
 
 interface PersonSummaryProps {
@@ -16,14 +19,20 @@ interface PersonSummaryProps {
 /** What only managers see of a person: the unit and the e-mail, under the name. */
 export function PersonSummary({ person, trailing, detail }: PersonSummaryProps) {
   const formatResidence = useFormatResidence();
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" align="flex-start">
-      <Avatar name={person.displayName} />
+      {!isLargeText && <Avatar name={person.displayName} />}
       <Column isFlexible>
-        <Row gap="sm" align="flex-start">
-          <Column isFlexible>
-            <Text variant="bodyStrong">{person.displayName}</Text>
-          </Column>
+        <Row
+          align="flex-start"
+          justify="space-between"
+          isWrapping={isLargeText}
+          style={styles.heading}
+        >
+          <Text variant="bodyStrong" style={styles.name}>
+            {person.displayName}
+          </Text>
           {trailing}
         </Row>
         <Text>{formatResidence(person)}</Text>
@@ -39,3 +48,5 @@ export function PersonSummary({ person, trailing, detail }: PersonSummaryProps) 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ heading: { columnGap: SPACING.sm }, name: { flexShrink: 1 } });

@@ -38,8 +38,9 @@ export const NotificationCard = memo(function NotificationCardView(props: {
     openTarget(notification);
   }
 
+  const label = joinDetails(!read && 'Unread', type === 'urgent' && 'Urgent', title, text, age);
   return (
-    <Card label={joinDetails(!read && 'Unread', title, text, age)} onPress={openNotification}>
+    <Card label={label} onPress={openNotification}>
       <Row gap="md" align="flex-start">
         <IconTile {...NOTIFICATION_APPEARANCE[type]} size={40} />
         <Column isFlexible>

@@ -8,6 +8,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { useColors } from '../../hooks/useTheme';
 import { useTransition } from '../../hooks/useTransition';
@@ -24,6 +25,7 @@ interface PushBannerProps {
 export function PushBanner({ push, onOpen, onDismiss }: PushBannerProps) {
   const colors = useColors();
   const top = useSafeAreaInsets().top + SPACING.xs;
+  const isLargeText = useIsLargeText();
   const opacity = useTransition(true, false);
   const label = `New notification: ${push.title}`;
   useScreenReaderMessage(label);
@@ -37,13 +39,10 @@ export function PushBanner({ push, onOpen, onDismiss }: PushBannerProps) {
   return (
     <Animated.View style={[styles.banner, appearance, { top, opacity }]}>
       <Touchable label={label} onPress={onOpen} style={styles.content}>
-        {push.isUrgent ? (
-          <IconTile icon="warning" tone="error" />
-        ) : (
-          <IconTile icon="notifications" />
-        )}
+        {push.isUrgent && <IconTile icon="warning" tone="error" />}
+        {!push.isUrgent && !isLargeText && <IconTile icon="notifications" />}
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {push.title}
           </Text>
           <Text variant="caption" isSecondary numberOfLines={2}>

@@ -22,11 +22,15 @@ export function TermsField({ acceptedVersion, onChange, ...errorProps }: TermsFi
           value={acceptedVersion === TERMS_VERSION}
           onChange={isAccepted => onChange(isAccepted ? TERMS_VERSION : NO_TERMS_VERSION)}
         />
+        <Row gap="md" isWrapping>
+          <Button
+            label="Community rules"
+            variant="text"
+            onPress={() => navigate('CommunityRules')}
+          />
+          <Button label="Privacy notice" variant="text" onPress={() => navigate('PrivacyNotice')} />
+        </Row>
       </Field>
-      <Row gap="md" isWrapping>
-        <Button label="Community rules" variant="text" onPress={() => navigate('CommunityRules')} />
-        <Button label="Privacy notice" variant="text" onPress={() => navigate('PrivacyNotice')} />
-      </Row>
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { LiveList } from '../../../components/states/LiveList';
 import { GUTTER, SPACING } from '../../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { ProgressBar } from '../ProgressBar';
 import { SearchBar } from '../SearchBar';
 import { ApplicantCard } from './ApplicantCard';
@@ -25,6 +26,7 @@ export function ApplicantQueue() {
       label="Select"
       accessibilityLabel="Select applicants"
       variant="text"
+      maxFontScale={MAX_BAR_FONT_SCALE}
       isDisabled={progress !== null}
       onPress={() => navigate('SelectApplicants', { query })}
     />

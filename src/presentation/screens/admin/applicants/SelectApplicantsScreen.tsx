@@ -7,6 +7,7 @@ import { Header } from '../../../components/frame/Header';
 import { Screen } from '../../../components/frame/Screen';
 import { LiveList } from '../../../components/states/LiveList';
 import { SPACING } from '../../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { useRequest } from '../../../hooks/useRequest';
 import { useRouteParams } from '../../../navigation/types';
 import { useMemberServices } from '../../../providers/contexts';
@@ -53,11 +54,17 @@ export function SelectApplicantsScreen() {
 
   const selectionButton =
     selection.length > 0 ? (
-      <Button label="Deselect all" variant="text" onPress={() => setSelection([])} />
+      <Button
+        label="Deselect all"
+        variant="text"
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        onPress={() => setSelection([])}
+      />
     ) : (
       <Button
         label="Select all"
         variant="text"
+        maxFontScale={MAX_BAR_FONT_SCALE}
         isLoading={isRunning}
         isDisabled={list.rows.length === 0}
         onPress={selectAll}

@@ -9,6 +9,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../constants/colors';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
 import { useColors } from '../../../hooks/useTheme';
 import { useTimeContext } from '../../../hooks/useTimeContext';
@@ -78,6 +79,7 @@ function useMemberName(userId: string): string {
 export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entry: AuditEntry }) {
   const { navigate } = useNavigation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { icon, tone, formatTitle } = ACTION_DISPLAYS[entry.action];
   const content = CONTENT_LABELS[entry.targetType ?? ''] ?? 'content';
   const title = formatTitle(useMemberName(entry.subjectUserId), content);
@@ -101,7 +103,7 @@ export const AuditEntryCard = memo(function AuditEntryCardView({ entry }: { entr
   return (
     <Card label={joinDetails(title, byline, time)} onPress={openSubject}>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={40} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} size={40} />}
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" isSecondary>

@@ -22,9 +22,8 @@ export function MemberActions({ member }: { member: Membership }) {
 
   function confirmPromotion(): void {
     confirmAction({
-      title: `Make ${displayName} a manager?`,
-      message:
-        "They will see every member's unit and contact details, and can send alerts, approve people and remove them.",
+      title: 'Make them a manager?',
+      message: `${displayName} will see every member's unit and contact details, and can send alerts, approve people and remove them.`,
       confirmLabel: 'Make manager',
       onConfirm: () => saveRole('manager'),
     });
@@ -32,10 +31,10 @@ export function MemberActions({ member }: { member: Membership }) {
 
   function confirmDemotion(): void {
     confirmAction({
-      title: isSelf ? 'Step down as manager?' : `Make ${displayName} a resident?`,
+      title: isSelf ? 'Step down as manager?' : 'Remove their manager role?',
       message: isSelf
         ? 'You lose Management right away. Only another manager can give it back.'
-        : 'They stay a member, and lose Management right away.',
+        : `${displayName} stays a member, and loses Management right away.`,
       confirmLabel: 'Remove role',
       isDestructive: true,
       onConfirm: () => saveRole('resident'),

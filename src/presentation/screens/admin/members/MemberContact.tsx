@@ -24,16 +24,16 @@ export function MemberContact({ member: { email, phone } }: { member: Membership
       {email !== '' && (
         <ListRow
           icon="mail-outline"
-          title={email}
-          subtitle="Send an e-mail"
+          title="Send an e-mail"
+          subtitle={email}
           onPress={composeEmail}
         />
       )}
       {phone ? (
         <ListRow
           icon="phone"
-          title={formatPhoneNumber(phone, countryCode)}
-          subtitle="Call"
+          title="Call"
+          subtitle={formatPhoneNumber(phone, countryCode)}
           onPress={() => callPhone(phone)}
         />
       ) : (

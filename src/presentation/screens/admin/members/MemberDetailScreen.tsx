@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { Membership } from '../../../../domain/membership';
 import { formatDay } from '../../../../domain/time';
 import { Avatar } from '../../../components/Avatar';
@@ -27,8 +28,8 @@ function MemberIdentity({ member }: { member: Membership }) {
     <Card>
       <Column gap="sm" align="center">
         <Avatar name={member.displayName} size={72} />
-        <Column>
-          <Text role="heading" variant="heading" isCentered>
+        <Column style={styles.details}>
+          <Text role="heading" variant="subheading" isCentered>
             {member.displayName}
           </Text>
           <Text isCentered>{formatResidence(member)}</Text>
@@ -70,3 +71,5 @@ export function MemberDetailScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ details: { alignSelf: 'stretch' } });
