@@ -2,13 +2,14 @@ import { waitUntil } from './waitUntil';
 
 export const SMALL_VIEWPORT = { width: 360, height: 640 };
 
-/** Runs in the page. Both ends of `node` are on screen, and nothing is drawn over them. */
+/**
+ * Both ends of `node` are on screen, and nothing is drawn over them. It runs in the page, so it
+ * avoids syntax that Babel compiles to a helper, such as array destructuring.
+ */
 function isUncovered(node) {
-  const { left, right, top, bottom } = node.getBoundingClientRect();
-  return [
-    [left + 1, top + 1],
-    [right - 1, bottom - 1],
-  ].every(([x, y]) => node.contains(node.ownerDocument.elementFromPoint(x, y)));
+  const box = node.getBoundingClientRect();
+  const isOnTopAt = (x, y) => node.contains(node.ownerDocument.elementFromPoint(x, y));
+  return isOnTopAt(box.left + 1, box.top + 1) && isOnTopAt(box.right - 1, box.bottom - 1);
 }
 
 /** Unlike `waitForText`, this is not satisfied by text that is scrolled away or under a button. */
