@@ -131,6 +131,16 @@ it('empties the form when the draft is discarded', async () => {
   expect(await app.findByLabelText('Title')).toHaveDisplayValue('');
 });
 
+it("deletes a discarded draft's photos from the device", async () => {
+  await app.press('Add photo from library');
+  await app.findByRole('button', { name: 'Remove photo 1' });
+
+  await app.press('Discard draft');
+  await app.press('Discard');
+
+  expect(app.device.photoPicker.base64ByUri.size).toBe(0);
+});
+
 it('asks before leaving values that could not be stored', async () => {
   app.device.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
   await app.fill('Title', 'Not stored');

@@ -2,6 +2,7 @@ import { useFormik, yupToFormErrors, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../providers/contexts';
 import { useDraft } from './useDraft';
 import { useIsMounted } from './useIsMounted';
 import { useRequest } from './useRequest';
@@ -44,7 +45,7 @@ export interface FormStatus {
   /** The values differ from the initial ones, and leaving would lose them. */
   hasUnsavedChanges(): boolean;
   submitForm(): void;
-  /** Restores the initial values and deletes the draft. */
+  /** Restores the initial values and deletes the draft with the local copies in its `photoUris`. */
   resetForm(): void;
 }
 
@@ -65,6 +66,7 @@ export function useForm<Values extends object, Input>(
   options: FormOptions<Values, Input>,
 ): Form<Values> {
   const { initialValues, schema } = options;
+  const { photos } = useServices();
   const draft = useDraft(options.draftKey, initialValues);
   const [draftStatus, setDraftStatus] = useState<FormStatus['draftStatus']>(
     draft.restoredValues ? 'restored' : 'none',
@@ -156,6 +158,8 @@ export function useForm<Values extends object, Input>(
   }
 
   function resetForm(): void {
+    const { photoUris = [] }: { photoUris?: string[] } = latestValues.current;
+    photos.discardPhotos(photoUris);
     latestValues.current = initialValues;
     formik.resetForm({ values: initialValues });
     draft.clearDraft();

@@ -30,14 +30,17 @@ export function FormScreen(props: FormScreenProps) {
   const navigation = useNavigation();
   const { confirmAction } = useSheet();
 
-  function confirmDiscard(sheetTitle: string, discard: () => void): void {
+  function confirmDiscard(sheetTitle: string, onDiscarded?: () => void): void {
     confirmAction({
       title: sheetTitle,
       message: DISCARD_MESSAGE,
       confirmLabel: 'Discard',
       isDestructive: true,
       worksOffline: true,
-      onConfirm: async () => discard(),
+      onConfirm: async () => {
+        form.resetForm();
+        onDiscarded?.();
+      },
     });
   }
 
@@ -55,7 +58,7 @@ export function FormScreen(props: FormScreenProps) {
     <IconButton
       icon="delete-outline"
       label="Discard draft"
-      onPress={() => confirmDiscard('Discard this draft?', form.resetForm)}
+      onPress={() => confirmDiscard('Discard this draft?')}
     />
   );
   return (
