@@ -66,6 +66,7 @@ describe('check 4: urgent cannot be silenced', () => {
 
     await fillAnnouncement(managerApp, 'Pool hours');
     await managerApp.press('Publish');
+    await managerApp.waitForAbsence('Send to');
     await waitForNotificationCount(resident, 1);
     await fillAnnouncement(managerApp, 'Gas leak');
     await sendUrgentAlert(managerApp);

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native/pure';
 import { seedArea, seedComplex, seedManager } from '../support/builders';
 import { launchApp } from '../support/launchApp';
 
@@ -42,10 +43,9 @@ it('renames a tower', async () => {
 it('reorders towers', async () => {
   await app.press('Tower B');
   await app.press('Move up');
-  await app.waitForAbsence('Move up');
 
-  const names = app.getAllByText(/^Tower [AB]$/).map(text => text.props.children);
-  expect(names).toEqual(['Tower B', 'Tower A']);
+  const getNames = () => app.getAllByText(/^Tower [AB]$/).map(text => text.props.children);
+  await waitFor(() => expect(getNames()).toEqual(['Tower B', 'Tower A']));
 });
 
 it('explains why a tower in use stays', async () => {
