@@ -61,6 +61,11 @@ describe('the list', () => {
   });
 });
 
+/** FlashList renders recycled cells in any order, and gives each its `index`. */
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
 describe('a request that is still broken', () => {
   const STILL_BROKEN = { title: 'Dryer', status: 'resolved', isStillBroken: true };
 
@@ -71,7 +76,7 @@ describe('a request that is still broken', () => {
     const app = await launchMaintenance(manager);
 
     await Promise.all([app.findByText('Dryer'), app.findByText('Heater')]);
-    expect(app.getAllByText(/^(Dryer|Heater)$/)[0]).toHaveTextContent('Dryer');
+    expect(getRowIndex(app.getByText('Dryer'))).toBeLessThan(getRowIndex(app.getByText('Heater')));
   });
 
   it('follows the tower and area filters', async () => {
