@@ -23,6 +23,8 @@ const common = {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
+  // A worker that has grown to 2 GB needs more than the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       ...common,
