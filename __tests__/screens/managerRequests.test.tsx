@@ -22,6 +22,11 @@ async function chooseFilter(app, chipLabel, optionLabel) {
   await app.press(optionLabel, 'radio');
 }
 
+/** FlashList renders recycled cells in any order, and gives each its `index`. */
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
 describe('the list', () => {
   it("shows the resident's unit and contact", async () => {
     await seedRequest(await seedResident(complex, { unit: '902', phone: '+12025550143' }));
