@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Announcement } from '../../../domain/announcement';
 import { IconButton } from '../../components/IconButton';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useRequest } from '../../hooks/useRequest';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
@@ -8,7 +9,8 @@ import { useSheet } from '../../providers/SheetProvider';
 
 export function AnnouncementOptionsButton({ announcement }: { announcement: Announcement }) {
   const { id, pinned } = announcement;
-  const { navigate, goBack, isFocused } = useNavigation();
+  const { navigate } = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const { announcements } = useMemberServices();
   const { showActions, confirmAction } = useSheet();
   const showToast = useToast();
@@ -29,10 +31,7 @@ export function AnnouncementOptionsButton({ announcement }: { announcement: Anno
       onConfirm: async () => {
         await announcements.deleteAnnouncement(id);
         showToast('Announcement deleted');
-        // The manager can have left during the request.
-        if (isFocused()) {
-          goBack();
-        }
+        leaveScreen();
       },
     });
   }

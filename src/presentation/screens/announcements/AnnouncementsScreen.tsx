@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Announcement } from '../../../domain/announcement';
 import { LiveList } from '../../components/states/LiveList';
 import { useMember } from '../../hooks/useAccount';
+import { useFloatingAction } from '../../hooks/useFloatingAction';
 import { useLiveList } from '../../hooks/useLiveList';
 import { TabScreen } from '../../navigation/TabScreen';
 import { useMemberServices } from '../../providers/contexts';
@@ -23,7 +24,7 @@ export function AnnouncementsScreen() {
     : undefined;
 
   return (
-    <TabScreen floatingAction={list.isEmpty ? undefined : createAction}>
+    <TabScreen floatingAction={useFloatingAction(list, createAction)}>
       <LiveList
         list={list}
         empty={{

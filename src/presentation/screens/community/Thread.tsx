@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,6 +14,7 @@ import { LiveList } from '../../components/states/LiveList';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { useMember } from '../../hooks/useAccount';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -28,20 +28,12 @@ import { ReplyComposer } from './ReplyComposer';
 import { useUnblockedList } from './useUnblockedList';
 
 function ThreadHeader({ post, replyCount }: { post: Post; replyCount: number }) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const postedAt = formatDateTime(post.createdAt, useTimeContext());
-
-  function leaveThread(): void {
-    // The member may have left the screen during the deletion.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <Column gap="lg">
       <Card style={styles.post}>
-        <Byline content={post} onDeleted={leaveThread} />
+        <Byline content={post} onDeleted={leaveScreen} />
         <HiddenNotice content={post} />
         <ContentText content={post} selectable />
         <PhotoGrid uris={post.imageUrls} />

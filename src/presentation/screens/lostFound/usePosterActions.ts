@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LostFoundItem } from '../../../domain/lostFound';
 import type { SheetAction } from '../../components/sheets/ActionList';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
 
 export function usePosterActions(item: LostFoundItem): SheetAction[] {
-  const { navigate, goBack, isFocused } = useNavigation();
+  const { navigate } = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const { lostFound } = useMemberServices();
   const { confirmAction } = useSheet();
   const showToast = useToast();
@@ -29,10 +31,7 @@ export function usePosterActions(item: LostFoundItem): SheetAction[] {
         onConfirm: async () => {
           await lostFound.deleteItem(item.id);
           showToast('Item deleted');
-          // The poster can dismiss the sheet and leave before a slow deletion finishes.
-          if (isFocused()) {
-            goBack();
-          }
+          leaveScreen();
         },
       }),
   };

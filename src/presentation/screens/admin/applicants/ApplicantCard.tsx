@@ -8,7 +8,6 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRequest } from '../../../hooks/useRequest';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useToast } from '../../../hooks/useToast';
@@ -34,7 +33,6 @@ export const ApplicantCard = memo(function ApplicantCardView({
   const showToast = useToast();
   const notes = useApplicantNotes(check);
   const age = formatAge(applicant.submittedAt, useTimeContext());
-  const isLargeText = useIsLargeText();
   const { runRequest, isRunning } = useRequest();
 
   async function approveApplicant(): Promise<void> {
@@ -79,7 +77,7 @@ export const ApplicantCard = memo(function ApplicantCardView({
         <Button
           label="Approve"
           accessibilityLabel={`Approve ${displayName}`}
-          icon={isLargeText ? undefined : 'check'}
+          icon="check"
           isCompact
           isLoading={isRunning}
           onPress={() => runRequest(approveApplicant)}

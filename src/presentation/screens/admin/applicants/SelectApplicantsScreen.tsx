@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { formatCount } from '../../../../domain/text';
 import type { Application } from '../../../../domain/verification';
@@ -8,6 +7,7 @@ import { Screen } from '../../../components/frame/Screen';
 import { LiveList } from '../../../components/states/LiveList';
 import { SPACING } from '../../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
+import { useLeaveScreen } from '../../../hooks/useLeaveScreen';
 import { useRequest } from '../../../hooks/useRequest';
 import { useRouteParams } from '../../../navigation/types';
 import { useMemberServices } from '../../../providers/contexts';
@@ -23,7 +23,7 @@ function toggleApplication(selection: Application[], application: Application): 
 }
 
 export function SelectApplicantsScreen() {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const { members } = useMemberServices();
   const { runRequest, isRunning } = useRequest();
   const [query, setQuery] = useState(useRouteParams<'SelectApplicants'>().query);
@@ -42,13 +42,6 @@ export function SelectApplicantsScreen() {
       runRequest(async () => setSelection((await members.checkAllApplicants()).checks));
     } else {
       setSelection(list.rows);
-    }
-  }
-
-  function closeScreen(): void {
-    // The manager can have left during a long approval.
-    if (navigation.isFocused()) {
-      navigation.goBack();
     }
   }
 
@@ -79,7 +72,7 @@ export function SelectApplicantsScreen() {
       }
       icon="done-all"
       isDisabled={selection.length === 0}
-      onPress={() => confirmApproval(selection, closeScreen)}
+      onPress={() => confirmApproval(selection, leaveScreen)}
     />
   );
   return (

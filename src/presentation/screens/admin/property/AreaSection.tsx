@@ -3,10 +3,9 @@ import { joinDetails } from '../../../../domain/text';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { ErrorState } from '../../../components/states/ErrorState';
+import { ListPlaceholder } from '../../../components/states/ListPlaceholder';
 import { CardSkeletons } from '../../../components/states/Skeleton';
 import { useTowerName } from '../../../hooks/useAccount';
-import { useIsOffline } from '../../../hooks/useConnection';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useSaveSetting } from '../../../hooks/useRequest';
 import { useServices } from '../../../providers/contexts';
@@ -19,8 +18,8 @@ export function AreaSection() {
   const { openSheet, showActions } = useSheet();
   const saveSetting = useSaveSetting();
   const getTowerName = useTowerName();
-  const isOffline = useIsOffline();
-  const { rows: areas, status, refresh } = useLiveList(property.watchAreas());
+  const list = useLiveList(property.watchAreas());
+  const areas = list.rows;
 
   function showAreaActions(area: Area, index: number): void {
     showActions(area.name, [
@@ -39,9 +38,8 @@ export function AreaSection() {
     ]);
   }
 
-  if (status !== 'ready') {
-    const hasFailed = status === 'error' || isOffline;
-    return hasFailed ? <ErrorState onRetry={refresh} /> : <CardSkeletons count={2} />;
+  if (list.status !== 'ready') {
+    return <ListPlaceholder list={list} skeleton={<CardSkeletons count={2} />} />;
   }
   return (
     <Section title="Areas">

@@ -7,6 +7,7 @@ import { Header } from '../../../components/frame/Header';
 import { Screen } from '../../../components/frame/Screen';
 import { Notice } from '../../../components/Notice';
 import { useTowers } from '../../../hooks/useAccount';
+import { useLeaveScreen } from '../../../hooks/useLeaveScreen';
 import { useRequest } from '../../../hooks/useRequest';
 import { useToast } from '../../../hooks/useToast';
 import { useMemberServices } from '../../../providers/contexts';
@@ -16,6 +17,7 @@ import { RosterPreview } from './RosterPreview';
 
 export function RosterImportScreen() {
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const { roster } = useMemberServices();
   const towers = useTowers();
   const showToast = useToast();
@@ -55,9 +57,7 @@ export function RosterImportScreen() {
     setDoneCount(0);
     await roster.replaceRoster(entries, setDoneCount);
     showToast(`Roster saved with ${formatCount(entries.length, 'resident')}`);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    leaveScreen();
   }
 
   const footer = saveRequest.isRunning ? (

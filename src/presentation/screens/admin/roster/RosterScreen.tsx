@@ -4,6 +4,7 @@ import { Header } from '../../../components/frame/Header';
 import { Screen } from '../../../components/frame/Screen';
 import { IconButton } from '../../../components/IconButton';
 import { LiveList } from '../../../components/states/LiveList';
+import { useFloatingAction } from '../../../hooks/useFloatingAction';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useToast } from '../../../hooks/useToast';
 import { useMemberServices } from '../../../providers/contexts';
@@ -41,7 +42,7 @@ export function RosterScreen() {
   return (
     <Screen
       header={<Header title="Roster" subtitle={subtitle} trailing={deleteButton} />}
-      floatingAction={list.isEmpty ? undefined : importAction}
+      floatingAction={useFloatingAction(list, importAction)}
     >
       <LiveList
         list={list}
