@@ -126,6 +126,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
 
   beforeEach(async () => {
     marker = createId();
+    await flow.seedTarget?.(complex);
     initialNotificationCount = await countNotifications();
     app = await launchApp(complex[author], { ports: proxy.ports });
     await flow.openForm(app);
@@ -190,7 +191,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
 
     app = await app.restart();
     if (flow.findResult) {
-      await flow.findResult(app);
+      await flow.findResult(app, getText());
     } else if (flow.hasOutbox) {
       await flow.openForm(app);
       await waitUntil(() => !isQueued(app));

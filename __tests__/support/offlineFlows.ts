@@ -1,5 +1,7 @@
 // The ways to read and to write in the complex of `seedPopulatedComplex`.
 import { JOIN_TITLE } from './account';
+import { seedPost } from './community';
+import { seedApplicant } from './management';
 
 async function pressInTab(app, tab, name) {
   await app.press(tab, 'tab');
@@ -12,6 +14,8 @@ async function openThread(app) {
 }
 
 const openPost = app => pressInTab(app, 'Community', /^Open Sam Ortiz's post/);
+// The pattern excludes an announcement's byline, which also starts with this word.
+const openManagement = app => app.press(/^Management(,|$)/);
 const openRequest = app => pressInTab(app, 'Maintenance', /Cold pool/);
 
 /** Each list, detail and thread of the populated complex: how to open it, and a text in it. */
@@ -33,8 +37,8 @@ export const READ_FLOWS = [
 
 /**
  * Each kind of write. A text goes into the input `inputLabel` and is stored in `field`;
- * `fillOtherFields` completes the form; `recipient` is notified. A write that changes the screen
- * around its form, so that it cannot be repeated, has `findResult`.
+ * `seedTarget` adds what the write changes; `fillOtherFields` completes the form; `recipient` is
+ * notified. A write that leaves no draft to send again after a restart has `findResult`.
  */
 export const WRITE_FLOWS = [
   {
@@ -49,11 +53,39 @@ export const WRITE_FLOWS = [
     recipient: 'resident',
   },
   {
+    name: 'a correction',
+    author: 'manager',
+    openForm: async app => {
+      await app.press(/Window cleaning/);
+      await app.press('Announcement options');
+      await app.press(/^Make a correction/);
+    },
+    inputLabel: 'Title',
+    submitLabel: 'Save correction',
+    collectionName: 'announcements',
+    field: 'title',
+    findResult: (app, text) => app.findByText(text),
+  },
+  {
     name: 'a post',
     openForm: app => pressInTab(app, 'Community', 'New post'),
     textPrefix: '@Sam Ortiz ',
     inputLabel: 'Your post',
     submitLabel: 'Post',
+    collectionName: 'posts',
+    field: 'text',
+    recipient: 'neighbor',
+  },
+  {
+    name: 'an edit of a post',
+    seedTarget: ({ resident }) => seedPost(resident),
+    openForm: async app => {
+      await pressInTab(app, 'Community', "Options for Test Resident's post");
+      await app.press(/^Edit post/);
+    },
+    textPrefix: '@Sam Ortiz ',
+    inputLabel: 'Your post',
+    submitLabel: 'Save changes',
     collectionName: 'posts',
     field: 'text',
     recipient: 'neighbor',
@@ -169,6 +201,23 @@ export const WRITE_FLOWS = [
     field: 'displayName',
     recipient: 'manager',
     findResult: app => app.findByText('Awaiting verification by management'),
+  },
+  {
+    name: 'a rejection',
+    author: 'manager',
+    seedTarget: complex => seedApplicant(complex, { displayName: 'Ana Lima' }),
+    openForm: async app => {
+      await openManagement(app);
+      await app.press('Reject Ana Lima');
+    },
+    inputLabel: 'Reason',
+    submitLabel: 'Reject request',
+    collectionName: 'memberships',
+    field: 'rejectReason',
+    findResult: async app => {
+      await openManagement(app);
+      await app.findByText('Nobody is waiting');
+    },
   },
   {
     name: 'a message',
