@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useColors } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -14,6 +15,7 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps) {
   const colors = useColors();
+  const placeholder = useIsLargeText() ? 'Search' : props.label;
   const appearance = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
     <Row gap="sm" style={[styles.box, appearance]}>
@@ -21,7 +23,7 @@ export function SearchField(props: SearchFieldProps) {
       <Input
         {...props}
         role="searchbox"
-        placeholder={props.label}
+        placeholder={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
