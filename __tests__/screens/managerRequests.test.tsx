@@ -66,11 +66,6 @@ describe('the list', () => {
   });
 });
 
-/** FlashList renders recycled cells in any order, and gives each its `index`. */
-function getRowIndex(element) {
-  return element.props.index ?? getRowIndex(element.parent);
-}
-
 describe('a request that is still broken', () => {
   const STILL_BROKEN = { title: 'Dryer', status: 'resolved', isStillBroken: true };
 
