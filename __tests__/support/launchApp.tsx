@@ -60,7 +60,10 @@ function waitForListenStream({ firestore }) {
 function createActions(view) {
   return {
     async press(name, role = 'button') {
-      fireEvent.press(await view.findByRole(role, { name, disabled: false }));
+      const options = { name, disabled: false };
+      await view.findByRole(role, options);
+      // A render can replace the control before `findByRole` resolves, and the press would be lost.
+      fireEvent.press(view.getByRole(role, options));
     },
     async fill(label, text) {
       const isInput = element => element.type === 'TextInput';
