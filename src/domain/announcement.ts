@@ -1,6 +1,7 @@
 import { array, boolean, object, type InferType } from 'yup';
 import type { ListValue } from './interfaces/LiveSource';
 import type { Membership } from './membership';
+import { MAX_IN_FILTER_SIZE } from './queryLimits';
 import {
   defineDocument,
   defineImageList,
@@ -15,8 +16,7 @@ export const ANNOUNCEMENT_LIMITS = {
   maxTitleLength: 120,
   maxBodyLength: 5000,
   maxImageCount: 4,
-  /** The most values that a Firestore `in` filter takes. */
-  maxTowerCount: 30,
+  maxTowerCount: MAX_IN_FILTER_SIZE,
   maxResolutionNoteLength: 300,
 };
 

@@ -3,6 +3,7 @@ import { array, object } from 'yup';
 import { splitIntoChunks } from '../../../src/domain/arrays';
 import type { AuditEntry } from '../../../src/domain/audit';
 import { getResidenceKey, type Membership } from '../../../src/domain/membership';
+import { MAX_IN_FILTER_SIZE } from '../../../src/domain/queryLimits';
 import type { RosterEntry } from '../../../src/domain/roster';
 import { idSchema } from '../../../src/domain/schema';
 import {
@@ -16,9 +17,6 @@ import type { CallRequest, ServerContext } from '../core/context';
 import { readRows, toOptionalRow } from '../core/documents';
 import { parseInput } from '../core/input';
 import { getRosterEntryId } from '../roster/saveRosterEntries';
-
-/** The limit of Firestore's `in` filter. Auth's lookup accepts more. */
-const CHUNK_SIZE = 30;
 
 const requestSchema = object({
   userIds: array(idSchema).min(1).max(VERIFICATION_LIMITS.maxCheckedApplicantCount),
@@ -132,7 +130,7 @@ export async function handleCheckApplicants(
     readApplicants(context, complexId, parseInput(requestSchema, data).userIds),
     queryComplex(context, complexId, 'roster').limit(1).get(),
   ]);
-  const chunks = splitIntoChunks(applicants, CHUNK_SIZE);
+  const chunks = splitIntoChunks(applicants, MAX_IN_FILTER_SIZE);
   const checks = await Promise.all(chunks.map(chunk => checkChunk(context, complexId, chunk)));
   return { hasRoster: !firstEntry.empty, checks: checks.flat() };
 }

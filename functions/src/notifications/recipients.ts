@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Role } from '../../../src/domain/membership';
+import { MAX_IN_FILTER_SIZE } from '../../../src/domain/queryLimits';
 import type { ServerContext } from '../core/context';
 
 /** Approved members of the complex. Without `userIds`, `towerIds` or `role`, all of them. */
@@ -8,8 +9,6 @@ export interface Audience {
   towerIds?: string[];
   role?: Role;
 }
-
-const MAX_IN_FILTER_SIZE = 30;
 
 /** Selects a superset of the documents of `userIds`: exactly theirs for a few, else the complex's. */
 export function queryByUserIds(

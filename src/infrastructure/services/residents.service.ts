@@ -4,10 +4,9 @@ import { createDocumentSource } from '../../data/live/documentSource';
 import { withTimeout } from '../../data/timeout';
 import { splitIntoChunks } from '../../domain/arrays';
 import type { DocumentSource } from '../../domain/interfaces/LiveSource';
+import { MAX_IN_FILTER_SIZE } from '../../domain/queryLimits';
 import type { ResidentProfile } from '../../domain/resident';
 import type { MemberDependencies } from '../dependencies';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 export function createResidentsService({ client, complexId }: MemberDependencies) {
   const profilesInComplex = query(

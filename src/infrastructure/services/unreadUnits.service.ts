@@ -27,9 +27,8 @@ import type {
 } from '../../domain/interfaces/LiveSource';
 import type { Unsubscribe } from '../../domain/interfaces/Unsubscribe';
 import type { Membership } from '../../domain/membership';
+import { MAX_IN_FILTER_SIZE } from '../../domain/queryLimits';
 import type { MemberDependencies } from '../dependencies';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 // These rows are computed on the device and stored only in its cache.
 const unreadUnits = defineCollection('unreadUnits', unreadUnitSchema);
