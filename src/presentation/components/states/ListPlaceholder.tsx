@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsOffline } from '../../hooks/useConnection';
 import type { LiveListResult } from '../../hooks/useLiveList';
+import { useLoadState } from '../../hooks/useLoadState';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { CardSkeletons } from './Skeleton';
@@ -14,12 +14,11 @@ interface ListPlaceholderProps {
 
 /** The loading, error or empty state of a list that has no rows to show. */
 export function ListPlaceholder({ list, empty, skeleton }: ListPlaceholderProps) {
-  const isOffline = useIsOffline();
-  const isLoading = list.status === 'loading' || list.hasMore;
-  if (list.status === 'error' || (isLoading && isOffline)) {
+  const loadState = useLoadState(list);
+  if (loadState === 'failed') {
     return <ErrorState onRetry={list.refresh} />;
   }
-  if (isLoading) {
+  if (loadState === 'loading') {
     return skeleton ?? <CardSkeletons />;
   }
   return empty && <EmptyState {...empty} />;
