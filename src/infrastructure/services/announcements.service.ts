@@ -42,6 +42,13 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
     inComplex,
     where('userId', '==', member.userId),
   );
+  // Built once, because every announcement card requests it on each render.
+  const recentReads = createListSource({
+    collection: announcementReads,
+    key: 'recent',
+    query: query(ownReads, orderBy('readAt', 'desc')),
+    pageSize: RECENT_READ_COUNT,
+  });
 
   return {
     ...createAnnouncementReachService(dependencies),
@@ -80,12 +87,7 @@ export function createAnnouncementsService(dependencies: MemberDependencies) {
     },
 
     watchRecentReads(): ListSource<AnnouncementRead> {
-      return createListSource({
-        collection: announcementReads,
-        key: 'recent',
-        query: query(ownReads, orderBy('readAt', 'desc')),
-        pageSize: RECENT_READ_COUNT,
-      });
+      return recentReads;
     },
 
     /** The member's reads of `announcementIds`, which must fit in one page. */
