@@ -1,3 +1,5 @@
+import { within } from '@testing-library/react-native/pure';
+import { Modal } from 'react-native';
 import { createId } from '../../src/domain/ids';
 import { OFFLINE_MESSAGE } from '../../src/presentation/errorMessages';
 import { seedAnnouncement } from '../support/builders';
@@ -77,6 +79,14 @@ describe('a form whose request fails', () => {
     await app.press('Publish');
   }
 
+  async function leaveDuringRequest() {
+    const title = createId();
+    proxy.delayResponsesAfter(title);
+    await publishAnnouncement(title);
+    await waitUntil(async () => (await findDocuments('announcements', { title })).length > 0);
+    await app.press('Close');
+  }
+
   beforeEach(async () => {
     proxy = await startFaultProxy();
     app = await launchApp(complex.manager, { ports: proxy.ports });
@@ -101,14 +111,40 @@ describe('a form whose request fails', () => {
   });
 
   it('reports the failure after the user has left it', async () => {
-    const title = createId();
-    proxy.delayResponsesAfter(title);
-    await publishAnnouncement(title);
-    await waitUntil(async () => (await findDocuments('announcements', { title })).length > 0);
+    await leaveDuringRequest();
 
-    await app.press('Close');
     proxy.cutConnection();
 
     expect(await app.findByText(/couldn't reach the server/)).toBeOnTheScreen();
   });
+
+  it('reports the failure above a sheet that the user has opened since', async () => {
+    await leaveDuringRequest();
+    await app.press(/Window cleaning/);
+    await app.press('Announcement options');
+    await app.findByText('Make a correction');
+
+    proxy.cutConnection();
+
+    const sheet = within(app.UNSAFE_getByType(Modal));
+    expect(await sheet.findByText(/couldn't reach the server/)).toBeOnTheScreen();
+  });
+});
+
+it('stays on the screen that the user opened during a slow deletion', async () => {
+  const proxy = await startFaultProxy();
+  const app = await launchApp(complex.manager, { ports: proxy.ports });
+  await app.press(/Window cleaning/);
+  await app.press('Announcement options');
+  await app.press('Delete');
+  proxy.delayResponsesAfter('deleteAnnouncement');
+  await app.press('Delete announcement');
+  await app.press('Close sheet');
+  await app.press('Back');
+  await app.press('New announcement');
+
+  proxy.restoreConnection();
+  await app.findByText('Announcement deleted');
+
+  expect(app.getByRole('button', { name: 'Publish' })).toBeOnTheScreen();
 });

@@ -22,6 +22,17 @@ export const announcementScenes: Scene[] = [
     },
   },
   {
+    email: TEST_LOGINS.manager.email,
+    run: async (phone, capture) => {
+      await phone.press(/The pool reopens/);
+      await phone.setOffline(true);
+      await phone.press('Announcement options');
+      await phone.press(/^(Pin|Unpin)/);
+      await phone.press('Announcement options');
+      await capture('failure-over-sheet');
+    },
+  },
+  {
     email: 'li@example.com',
     run: async (phone, capture) => {
       await phone.getControl(/^Urgent alert/).waitFor();

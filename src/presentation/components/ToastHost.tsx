@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { GUTTER, RADIUS, SHADOW, SPACING } from '../constants/layout';
@@ -17,14 +17,12 @@ const DURATIONS_MS: Record<Toast['tone'], number> = { success: 2_500, error: 5_0
 /** Clears the tab bar and a floating button above it. */
 const BOTTOM_OFFSET = 140;
 
-function ToastView({ message, tone }: Toast) {
+function ToastView({ message, tone, style }: Toast & { style: ViewStyle }) {
   const colors = useColors();
   const { fill, text } = tone === 'error' ? colors.urgent : colors.inverse;
   const opacity = useTransition(true, false);
-  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
-  useScreenReaderMessage(message);
   return (
-    <Animated.View role="status" style={[styles.toast, { backgroundColor: fill, opacity, bottom }]}>
+    <Animated.View role="status" style={[styles.toast, { backgroundColor: fill, opacity }, style]}>
       <Icon name={tone === 'error' ? 'error-outline' : 'check-circle'} size={20} color={text} />
       <Text color={text} style={styles.message}>
         {message}
@@ -33,20 +31,31 @@ function ToastView({ message, tone }: Toast) {
   );
 }
 
+function FloatingToast(toast: Toast) {
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
+  return <ToastView {...toast} style={{ position: 'absolute', bottom }} />;
+}
+
+/** A sheet covers `ToastHost`, so it repeats a failure above its top edge. */
+export function SheetErrorToast() {
+  const toast = useStore(useRuntime().toasts, state => state.toast);
+  return toast?.tone === 'error' && <ToastView {...toast} style={styles.aboveSheet} />;
+}
+
 export function ToastHost() {
   const { toast, hideToast } = useStore(useRuntime().toasts);
   // Every mounted screen has an Offline bar, so the one announcement is made here.
   useScreenReaderMessage(useIsOffline() ? 'Offline' : null);
+  useScreenReaderMessage(toast?.message);
   useEffect(() => {
     const timer = toast ? setTimeout(hideToast, DURATIONS_MS[toast.tone]) : undefined;
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
-  return toast && <ToastView {...toast} />;
+  return toast && <FloatingToast {...toast} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
     alignSelf: 'center',
     maxWidth: '90%',
     flexDirection: 'row',
@@ -58,5 +67,6 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.floating,
     pointerEvents: 'none',
   },
+  aboveSheet: { marginBottom: SPACING.md },
   message: { flexShrink: 1 },
 });

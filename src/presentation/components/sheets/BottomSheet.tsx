@@ -18,6 +18,7 @@ import { ScrollContent } from '../frame/ScrollContent';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { Text } from '../Text';
+import { SheetErrorToast } from '../ToastHost';
 import {
   DISCARD_TITLE,
   DiscardGuardContext,
@@ -78,6 +79,7 @@ export function BottomSheet({ isOpen, onClose, onClosed, ...props }: BottomSheet
           onPress={requestClose}
           style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
         />
+        {isOpen && <SheetErrorToast />}
         <Animated.View
           onAccessibilityEscape={requestClose}
           style={[
