@@ -59,6 +59,22 @@ describe('check 11: offline', () => {
 
     expect(restarted.getByText('Window cleaning')).toBeOnTheScreen();
   });
+
+  it('does not report missing areas when they are only not cached', async () => {
+    const app = await launchThroughProxy();
+    await app.press('Maintenance', 'tab');
+    await app.findByText('Cold pool');
+    setAirplaneMode(app, true);
+    const { storedEntries } = app.device;
+    const areaKeys = [...storedEntries.keys()].filter(key => key.includes('areas?'));
+    areaKeys.forEach(key => storedEntries.delete(key));
+
+    const restarted = await app.restart();
+    await restarted.press('Maintenance', 'tab');
+    await restarted.press('New request');
+
+    expect(await restarted.findByText('Not saved on this phone yet')).toBeOnTheScreen();
+  });
 });
 
 describe('a slow database', () => {
@@ -161,7 +177,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
 
     fireEvent.press(await app.findByRole('button', { name: submitLabel }));
 
-    expect(await app.findAllByText(OFFLINE_MESSAGE)).not.toHaveLength(0);
+    expect(await app.findAllByText(OFFLINE_MESSAGE)).toHaveLength(flow.mountedFormCount ?? 1);
     expect(app.getByDisplayValue(getText())).toBeOnTheScreen();
   });
 

@@ -1,7 +1,10 @@
+import { fireEvent } from '@testing-library/react-native/pure';
+import { TextInput } from 'react-native';
 import { FakeMediaStore } from '../../dev/FakeMediaStore';
 import { MAX_SKIPPED_LISTING_COUNT } from '../../src/domain/listingSearch';
 import { seedBlock, seedComplex, seedResident } from '../support/builders';
 import { findDocuments } from '../support/documents';
+import { startFaultProxy } from '../support/faultProxy';
 import { launchMarketplace } from '../support/launchMarketplace';
 import { seedListing, seedListings } from '../support/marketplace';
 
@@ -108,6 +111,21 @@ describe('a search', () => {
 
     expect(await app.findByText('No results for “tv stand”')).toBeOnTheScreen();
   });
+
+  it('does not report no results offline when a match may follow the cached page', async () => {
+    await seedListings(seller, ['TV stand', ...buildMismatches(20)]);
+    const proxy = await startFaultProxy();
+    const app = await launchMarketplace(viewer, { ports: proxy.ports });
+    await app.fill('Search listings', 'tv stand');
+    await app.findByText('TV stand');
+    proxy.cutConnection();
+
+    const restarted = await app.restart();
+    await restarted.press('Marketplace', 'tab');
+    await restarted.fill('Search listings', 'tv stand');
+
+    expect(await restarted.findByText('Not saved on this phone yet')).toBeOnTheScreen();
+  });
 });
 
 describe('the detail', () => {
@@ -179,6 +197,21 @@ describe('the form', () => {
     await app.fill('Wanted in return', ' A kettle ');
 
     expect(await publishListing(app)).toMatchObject([{ priceMinor: null, tradeWish: 'A kettle' }]);
+  });
+
+  it.each([
+    ['Sell', 'Price'],
+    ['Trade', 'Wanted in return'],
+    ['Free', 'Description'],
+  ])('with type %s, moves from the title to %s on the return key', async (type, expectedLabel) => {
+    const app = await openFilledForm(seller);
+    await app.press(type, 'radio');
+    await app.findByRole('radio', { name: type, checked: true });
+
+    fireEvent(app.getByLabelText('Title'), 'submitEditing');
+
+    const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+    expect(focusedInput.props['aria-label']).toBe(expectedLabel);
   });
 
   it('saves the chosen cover first', async () => {

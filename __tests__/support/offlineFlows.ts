@@ -178,6 +178,8 @@ export const WRITE_FLOWS = [
     },
     inputLabel: 'Comment',
     submitLabel: 'Update status',
+    // The comment bar stays mounted under the sheet.
+    mountedFormCount: 2,
     collectionName: 'requestEvents',
     field: 'text',
     recipient: 'resident',
