@@ -32,3 +32,12 @@ it('stops reconnecting once online', () => {
 
   expect(reconnect).not.toHaveBeenCalled();
 });
+
+it('reconnects if the device was already offline at launch', () => {
+  const reconnectAfterLaunch = jest.fn();
+  reconnectWhileOffline(connection, reconnectAfterLaunch);
+
+  jest.runOnlyPendingTimers();
+
+  expect(reconnectAfterLaunch).toHaveBeenCalledTimes(1);
+});

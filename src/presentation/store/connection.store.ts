@@ -62,12 +62,17 @@ export function reconnectWhileOffline(
     }, delayMs);
   }
 
+  function resetTimer(): void {
+    clearTimeout(timer);
+    if (connection.getState().isOffline) {
+      scheduleReconnection(INITIAL_RECONNECT_DELAY_MS);
+    }
+  }
+
+  resetTimer();
   const unsubscribe = connection.subscribe((current, previous) => {
     if (current.isOffline !== previous.isOffline) {
-      clearTimeout(timer);
-      if (current.isOffline) {
-        scheduleReconnection(INITIAL_RECONNECT_DELAY_MS);
-      }
+      resetTimer();
     }
   });
   return () => {
