@@ -1,6 +1,9 @@
 import { createMapStorage } from '../../dev/standIns/mapStorage';
 import { openStorageBucket } from '../../src/data/storage/storageBucket';
-import { createResidentsStore } from '../../src/presentation/store/residents.store';
+import {
+  createResidentsStore,
+  MAX_CACHED_PROFILE_COUNT,
+} from '../../src/presentation/store/residents.store';
 
 const PROFILE = {
   id: 'ana',
@@ -76,4 +79,17 @@ it('restores the cached profiles around a malformed one', async () => {
   const { getState } = await createResidents([{ id: 'broken' }, PROFILE]);
 
   expect(Object.keys(getState().profiles)).toEqual(['ana']);
+});
+
+it('evicts the least recently loaded profile from a full cache', async () => {
+  const otherProfiles = Array.from({ length: MAX_CACHED_PROFILE_COUNT - 1 }, (_, index) => ({
+    ...PROFILE,
+    id: `other${index}`,
+  }));
+  const { getState, cache } = await createResidents([PROFILE, ...otherProfiles]);
+
+  getState().storeProfiles({ ana: PROFILE, ben: { ...PROFILE, id: 'ben' } });
+
+  const cachedIds = cache.read('residentProfiles').map(profile => profile.id);
+  expect(['ana', 'other0'].filter(id => cachedIds.includes(id))).toEqual(['ana']);
 });

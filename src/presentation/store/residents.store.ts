@@ -7,7 +7,7 @@ import type { MemberServices } from '../../infrastructure/services/createService
 import { getRetryDelay } from './live/liveQuery';
 
 const CACHE_KEY = 'residentProfiles';
-const MAX_CACHED_PROFILE_COUNT = 500;
+export const MAX_CACHED_PROFILE_COUNT = 500;
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface ResidentsState {
@@ -83,7 +83,9 @@ export function createResidentsStore(
         }
       },
       storeProfiles: changes => {
-        const profiles = { ...get().profiles, ...changes };
+        // The cache keeps the last entries, so a reloaded profile moves to the end.
+        const otherEntries = Object.entries(get().profiles).filter(([id]) => !(id in changes));
+        const profiles = { ...Object.fromEntries(otherEntries), ...changes };
         set({ profiles });
         const currentMembers = Object.values(profiles).filter(profile => profile !== null);
         cache.write(CACHE_KEY, currentMembers.slice(-MAX_CACHED_PROFILE_COUNT));
