@@ -47,6 +47,19 @@ function subscribeToList(registry = createRegistry()) {
   return { source, query, unsubscribe: query.subscribe(() => {}) };
 }
 
+/** The source of `FIRST_ROW`, which emits it once per subscription. */
+function createDocumentSource() {
+  return {
+    ...createSource(),
+    key: 'rows/first',
+    id: 'first',
+    subscribe: observer => {
+      observer.onValue(FIRST_ROW);
+      return () => {};
+    },
+  };
+}
+
 describe('the cache', () => {
   it('provides the first page before the server answers', () => {
     subscribeToList().source.emitRows([FIRST_ROW, SECOND_ROW, { id: 'third' }]);
@@ -73,9 +86,40 @@ describe('the cache', () => {
     const registry = createRegistry();
     subscribeToList(registry).source.emitRows([FIRST_ROW]);
 
-    const query = registry.getDocument({ ...createSource(), key: 'rows/first', id: 'first' });
+    const query = registry.getDocument(createDocumentSource());
 
     expect(query.getState().value).toEqual(FIRST_ROW);
+  });
+});
+
+describe('a document whose row has changed in an open list', () => {
+  const EDITED_ROW = { ...FIRST_ROW, text: 'Edited' };
+  const source = createDocumentSource();
+  let registry;
+  let firstQuery;
+  let unsubscribe;
+
+  beforeEach(() => {
+    registry = createRegistry();
+    firstQuery = registry.getDocument(source);
+    unsubscribe = firstQuery.subscribe(() => {});
+    subscribeToList(registry).source.emitRows([EDITED_ROW]);
+  });
+
+  it("reopens with the list's row", () => {
+    unsubscribe();
+
+    expect(registry.getDocument(source).getState().value).toEqual(EDITED_ROW);
+  });
+
+  it('shares one query among the components that reopen it', () => {
+    unsubscribe();
+
+    expect(registry.getDocument(source)).toBe(registry.getDocument(source));
+  });
+
+  it('keeps its query while it has a listener', () => {
+    expect(registry.getDocument(source)).toBe(firstQuery);
   });
 });
 

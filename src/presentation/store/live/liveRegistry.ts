@@ -91,14 +91,17 @@ export function createLiveRegistry({ cache, connection, getNow }: RegistryOption
     };
   }
 
-  /** Prefers the row in an open list, so that a detail screen opens without a skeleton. */
-  function findInitialRow<Row>(source: DocumentSource<Row>): Row | null | undefined {
+  function findRowInLists<Row>(source: DocumentSource<Row>): Row | undefined {
     for (const entry of entries.values()) {
       const row = entry.findRow(source.collectionName, source.id);
       if (row) {
         return row as Row;
       }
     }
+    return undefined;
+  }
+
+  function readCachedRow<Row>(source: DocumentSource<Row>): Row | null | undefined {
     const cachedRow = cache.read(source.key);
     if (cachedRow === null || cachedRow === undefined) {
       return cachedRow;
@@ -109,7 +112,8 @@ export function createLiveRegistry({ cache, connection, getNow }: RegistryOption
   function createDocument<Row>(source: DocumentSource<Row>): RegistryEntry {
     const query = createLiveQuery<Row | null>({
       connection,
-      initialValue: findInitialRow(source),
+      // Prefers the row in an open list, so that a detail screen opens without a skeleton.
+      initialValue: findRowInLists(source) ?? readCachedRow(source),
       openSubscription: observer => ({ unsubscribe: source.subscribe(observer) }),
       mergeValue: mergeRow,
       saveValue: value => writeCache(source.key, value),
@@ -127,9 +131,21 @@ export function createLiveRegistry({ cache, connection, getNow }: RegistryOption
     return entry.query as LiveQuery<Value>;
   }
 
+  function getDocument<Row>(source: DocumentSource<Row>): LiveQuery<Row | null> {
+    const query = entries.get(source.key)?.query;
+    if (query && !query.isActive()) {
+      // An inactive query has stopped following the server, so an open list's row replaces it.
+      const listRow = findRowInLists(source);
+      if (listRow && listRow !== query.getState().value) {
+        entries.delete(source.key);
+      }
+    }
+    return getQuery(source.key, () => createDocument(source));
+  }
+
   return {
     getList: source => getQuery(source.key, () => createList(source)),
-    getDocument: source => getQuery(source.key, () => createDocument(source)),
+    getDocument,
     dispose: () => entries.forEach(({ query }) => query.dispose()),
   };
 }
