@@ -8,7 +8,7 @@ const LAST_USER_ID_KEY = `${KEY_PREFIX}lastUserId`;
 export const PUSH_TOKEN_KEY = `${KEY_PREFIX}pushToken`;
 
 /** In UTF-16 code units. Android limits all of AsyncStorage to 6 MB. */
-export const MAX_CACHE_LENGTH = 1_000_000;
+const MAX_CACHE_LENGTH = 1_000_000;
 
 export interface UserStorage {
   /** The user's own documents and the complex. Never evicted: launch routes from it. */
