@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Animated, StyleSheet, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { GUTTER, RADIUS, SHADOW, SPACING } from '../constants/layout';
@@ -17,7 +17,7 @@ const DURATIONS_MS: Record<Toast['tone'], number> = { success: 2_500, error: 5_0
 /** Clears the tab bar and a floating button above it. */
 const BOTTOM_OFFSET = 140;
 
-function ToastView({ message, tone, style }: Toast & { style: ViewStyle }) {
+function ToastView({ message, tone, style }: Toast & { style: StyleProp<ViewStyle> }) {
   const colors = useColors();
   const { fill, text } = tone === 'error' ? colors.urgent : colors.inverse;
   const opacity = useTransition(true, false);
@@ -33,7 +33,7 @@ function ToastView({ message, tone, style }: Toast & { style: ViewStyle }) {
 
 function FloatingToast(toast: Toast) {
   const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
-  return <ToastView {...toast} style={{ position: 'absolute', bottom }} />;
+  return <ToastView {...toast} style={[styles.floating, { bottom }]} />;
 }
 
 /** A sheet covers `ToastHost`, so it repeats a failure above its top edge. */
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.floating,
     pointerEvents: 'none',
   },
+  floating: { position: 'absolute' },
   aboveSheet: { marginBottom: SPACING.md },
   message: { flexShrink: 1 },
 });
