@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findUnreadUnits } from '../../src/domain/announcementReach';
+import { findUnreadUnits, hasReader } from '../../src/domain/announcementReach';
 
 function buildMembers(units) {
   return units.map((unit, index) => ({
@@ -49,5 +49,21 @@ describe('findUnreadUnits', () => {
       expect(names.sort()).toEqual(expectedNames.sort());
     });
     fc.assert(property, { seed: 6 });
+  });
+});
+
+describe('hasReader', () => {
+  const members = buildMembers(['101', '101']);
+
+  it('is true when one member of the unit has read', () => {
+    const [unit] = findUnreadUnits(members, new Set(['0']));
+
+    expect(hasReader(unit)).toBe(true);
+  });
+
+  it('is false when no member of the unit has read', () => {
+    const [unit] = findUnreadUnits(members, new Set());
+
+    expect(hasReader(unit)).toBe(false);
   });
 });

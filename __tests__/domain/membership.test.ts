@@ -50,6 +50,10 @@ describe('member search', () => {
     expect(matchesMemberQuery(MEMBER, 'renee 308')).toBe(false);
   });
 
+  it('does not find a member by the domain of their e-mail', () => {
+    expect(matchesMemberQuery(MEMBER, 'example')).toBe(false);
+  });
+
   it('queries an e-mail by its mailbox, not its domain', () => {
     expect(getMemberQueryToken('li@example.com')).toBe('li');
   });

@@ -124,6 +124,12 @@ it('splits any text into segments that join to the same text', () => {
   fc.assert(property, SEED);
 });
 
+it('ignores a mention that overlaps the previous one', () => {
+  const mentions = [...GREETING.mentions, { userId: 'other', start: 3, end: 7 }];
+
+  expect(splitIntoSegments({ ...GREETING, mentions })).toEqual(splitIntoSegments(GREETING));
+});
+
 it("anonymizes one user's mention and moves the next", () => {
   expect(anonymizeMentions(NAMESAKES, 'first')).toEqual({
     text: '@Former resident @Sam Ortiz ',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { canChangeStatus, REQUEST_STATUSES } from '../../src/domain/requestStatus';
+import { canChangeStatus, isReopening, REQUEST_STATUSES } from '../../src/domain/requestStatus';
 
 const SEED = 5;
 
@@ -36,4 +36,18 @@ it('lets a manager cancel a request that they filed', () => {
   const actor = { isManager: true, isReporter: true };
 
   expect(canChangeStatus(actor, { fromStatus: 'submitted', toStatus: 'cancelled' })).toBe(true);
+});
+
+it.each([false, true])("denies cancelling another user's request when isManager=%s", isManager => {
+  const actor = { isManager, isReporter: false };
+
+  expect(canChangeStatus(actor, { fromStatus: 'submitted', toStatus: 'cancelled' })).toBe(false);
+});
+
+it.each([
+  ['resolved', 'in_progress', true],
+  ['acknowledged', 'in_progress', false],
+  ['resolved', 'closed', false],
+])('isReopening from %s to %s is %s', (fromStatus, toStatus, expected) => {
+  expect(isReopening({ fromStatus, toStatus })).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { castRow, defineDocument, field } from '../../src/domain/schema';
+import { castRow, defineDocument, defineRequiredText, field } from '../../src/domain/schema';
 
 const KEYS = { id: 'row', complexId: 'complex' };
 
@@ -43,5 +43,17 @@ describe('the document schemas', () => {
 
   it.each(documentSchemas)('%s has no check that castRow would skip', (_name, schema) => {
     expect(listSkippedChecks(schema.describe())).toEqual([]);
+  });
+});
+
+describe('defineRequiredText', () => {
+  const schema = defineRequiredText('Enter a title.', 80, 3);
+
+  it('accepts text of exactly the minimum length', () => {
+    expect(schema.validateSync('Bed')).toBe('Bed');
+  });
+
+  it('refuses text that is under the minimum length once trimmed', () => {
+    expect(() => schema.validateSync(' TV ')).toThrow('Use at least 3 characters.');
   });
 });

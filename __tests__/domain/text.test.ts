@@ -4,6 +4,10 @@ it('puts an excerpt on one line', () => {
   expect(buildExcerpt(' Water\n\noff ')).toBe('Water off');
 });
 
+it('does not truncate an excerpt of exactly the maximum length', () => {
+  expect(buildExcerpt('Water', 5)).toBe('Water');
+});
+
 it('does not split a surrogate pair at the end of an excerpt', () => {
   expect(buildExcerpt('🙂🙂🙂🙂', 3)).toBe('🙂🙂…');
 });

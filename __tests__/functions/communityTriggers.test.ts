@@ -227,6 +227,14 @@ describe('a reply', () => {
     expect(context.pushSender.deliveries).toEqual([]);
   });
 
+  it('notifies nobody when its post was hidden before its event arrived', async () => {
+    const hiddenPost = await seedPost(author, { hidden: true });
+
+    await createReply(li, hiddenPost, { text: 'Ask @Sam Ortiz' });
+
+    expect(context.pushSender.deliveries).toEqual([]);
+  });
+
   it("notifies the post's author once when it also mentions them", async () => {
     await createReply(li, post, { text: '@Ana Silva yes' });
 

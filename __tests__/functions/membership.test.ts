@@ -184,6 +184,14 @@ describe('updateMembership', () => {
     });
   });
 
+  it('does not count an unapproved manager as another manager', async () => {
+    await seedManager(complex, { status: 'removed' });
+
+    await expect(updateMembership(manager, DEMOTION)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('only manager'),
+    });
+  });
+
   it('keeps one manager when two step down at once', async () => {
     const managers = [manager, await seedManager(complex)];
 

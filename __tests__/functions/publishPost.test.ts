@@ -81,6 +81,17 @@ describe('the daily limit', () => {
     expect(await findPosts()).toEqual([post]);
   });
 
+  // At any time, the date in at least one of these time zones differs from the UTC date.
+  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    "counts by the complex's calendar day in %s",
+    async timezone => {
+      const resident = await seedResident(await seedComplex({ timezone }));
+      await seedPublicationCount(resident, DAILY_LIMITS.publications);
+
+      await expect(publishPost({}, resident)).rejects.toMatchObject({ code: 'resource-exhausted' });
+    },
+  );
+
   it('holds for concurrent requests', async () => {
     await seedPublicationCount(author, DAILY_LIMITS.publications - 2);
 

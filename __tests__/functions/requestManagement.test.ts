@@ -61,6 +61,17 @@ describe('assigning', () => {
     expect((await readRequest()).assigneeId).toBeNull();
   });
 
+  it('writes nothing when an assignment is repeated', async () => {
+    await assignRequest(manager.userId);
+    const assignedRequest = await readRequest();
+
+    await callHandler(await seedManager(complex), handleAssignRequest, {
+      assigneeId: manager.userId,
+    });
+
+    expect(await readRequest()).toEqual(assignedRequest);
+  });
+
   it.each(NON_MANAGER_KINDS)('refuses a %s assignee', async kind => {
     const { userId } = await seedCaller(complex, kind);
 

@@ -91,6 +91,15 @@ describe('resolveReport', () => {
     expect(await readStatus(report)).toBe('actioned');
   });
 
+  it("does not hide another complex's post that reuses the id of a deleted one", async () => {
+    const { complexId } = await seedComplex();
+    await firestore.doc(`posts/${post.id}`).update({ complexId, hidden: false });
+
+    await resolveReport(manager, report, 'actioned');
+
+    expect(await readPost(post)).toMatchObject({ hidden: false, isRemoved: false });
+  });
+
   it("leaves the other participant's report on a conversation open", async () => {
     const conversation = await seedConversation(reporter, author);
     const firstReport = await seedConversationReport(reporter, conversation, []);

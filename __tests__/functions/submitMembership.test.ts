@@ -5,7 +5,7 @@ import { MEMBERSHIP_LIMITS } from '../../src/domain/membership';
 import { NO_TERMS_VERSION, TERMS_VERSION } from '../../src/domain/terms';
 import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
 import { readDocument } from '../support/documents';
-import { createHandlerContext } from '../support/server';
+import { createHandlerContext, firestore } from '../support/server';
 
 let complex;
 
@@ -69,6 +69,15 @@ it.each(['pending', 'rejected', 'removed'])('replaces a %s membership', async st
     unit: '1204',
     rejectReason: null,
   });
+});
+
+it("keeps the user's phone visibility when they resubmit", async () => {
+  const applicant = await seedResident(complex, { status: 'rejected' });
+  await firestore.doc(`users/${applicant.userId}`).update({ showPhone: true });
+
+  await submitApplication(applicant);
+
+  expect((await readDocument(`users/${applicant.userId}`)).showPhone).toBe(true);
 });
 
 it('refuses an approved member', async () => {

@@ -239,6 +239,16 @@ describe('a conversation', () => {
     ]);
   });
 
+  it("does not replace an open report's evidence with a new message", async () => {
+    await reportMessages(reporter, message);
+
+    await reportMessages(reporter, await seedMessage(conversation, author, { text: 'Again' }));
+
+    expect(await findReports(conversation)).toMatchObject([
+      { evidence: { messages: [{ text: 'Pay first' }] } },
+    ]);
+  });
+
   it('leaves a report closed for the same messages', async () => {
     await seedConversationReport(reporter, conversation, [message], { status: 'dismissed' });
 

@@ -186,6 +186,14 @@ describe('many requests', () => {
     });
   });
 
+  it("refuses a resident's cancellation that includes a neighbor's request", async () => {
+    const requests = await Promise.all([seedRequest(resident), seedRequest(neighbor)]);
+
+    const cancellation = updateStatus(resident, requests, { toStatus: 'cancelled' });
+
+    await expect(cancellation).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
   it('moves the rest and reports a request that has changed', async () => {
     const submitted = await seedRequest(resident);
     const cancelled = await seedRequest(resident, { status: 'cancelled' });

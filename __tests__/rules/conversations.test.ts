@@ -99,6 +99,12 @@ describe('between two residents', () => {
     await assertFails(createConversation(initiator, listing, { complexId: complex.complexId }));
   });
 
+  it("denies a conversation with a member who is not the subject's owner", async () => {
+    const participantIds = [initiator.userId, (await seedResident(complex)).userId];
+
+    await assertFails(createConversation(initiator, await seedListing(owner), { participantIds }));
+  });
+
   it('denies a conversation with oneself', async () => {
     await assertFails(createConversation(owner, await seedListing(owner)));
   });
@@ -117,7 +123,6 @@ describe('between two residents', () => {
 
   it.each([
     ['another id', () => ({ id: 'second' })],
-    ['a participant who is not the owner', () => ({ participantIds: [initiator.userId, 'other'] })],
     ["an entry in the owner's list", () => ({ inboxUserIds: [initiator.userId, owner.userId] })],
     ['a last message', () => ({ lastMessageText: 'Hi' })],
     ['a client time', () => ({ lastMessageAt: new Date(0) })],

@@ -59,6 +59,13 @@ describe.each([
   });
 });
 
+it("denies adding a token to one's own push", async () => {
+  const resident = await seedResident(await seedComplex());
+  const reference = doc(connectAs(resident), 'pushes', (await seedPush(resident)).id);
+
+  await assertFails(updateDoc(reference, { tokens: ['token', 'otherToken'] }));
+});
+
 describe('notificationPrefs', () => {
   describeAccess("saving one's own", MEMBER_KINDS, ({ complex, caller, firestore }) =>
     savePreferences(firestore, inComplex(caller, complex)),
