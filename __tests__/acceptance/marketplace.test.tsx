@@ -67,7 +67,7 @@ describe('check 8: sold listing', () => {
 
     await markListingSold();
 
-    await app.findByText('This item has been sold.');
+    await app.findByText('This item has found a new home.');
     expect(app.queryByRole('button', MESSAGE_SELLER)).toBeNull();
   });
 

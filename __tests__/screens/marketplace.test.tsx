@@ -155,6 +155,19 @@ describe('the detail', () => {
     expect(app.getByRole('button', { name: 'Call (202) 555-0178' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Traded', { type: 'trade', priceMinor: null, tradeWish: 'A kettle' }, 'Mark as traded'],
+    ['Given away', { type: 'free', priceMinor: null }, 'Mark as given away'],
+  ])('says %s where a sale says Sold', async (expectedBadge, overrides, buttonLabel) => {
+    await seedListing(seller, overrides);
+    const app = await launchMarketplace(seller);
+    await app.press(/^Test listing/);
+
+    await app.press(buttonLabel);
+
+    expect(await app.findByText(expectedBadge)).toBeOnTheScreen();
+  });
+
   it('does not offer sellers a call to their own number', async () => {
     const owner = await seedResident(complex, { phone: '+12025550178', showPhone: true });
     await seedListing(owner);

@@ -117,7 +117,7 @@ export const marketplaceScenes: Scene[] = [
       await phone.press('All', 'radio');
       await phone.press(/^Giant teddy bear/);
       await updateListing('teddy', { status: 'sold' });
-      await phone.waitForText('This item has been sold.');
+      await phone.waitForText('This item has found a new home.');
       await capture('detail-sold');
       await updateListing('teddy', { hidden: true });
       await phone.waitForText('No longer available');

@@ -7,7 +7,7 @@ import type { IconName } from '../../components/Icon';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useMemberServices } from '../../providers/contexts';
 import { getItemBadge, KIND_BADGES } from '../lostFound/lostFoundDisplay';
-import { formatListingTerms, LISTING_STATUS_BADGES } from '../marketplace/listingDisplay';
+import { formatListingTerms, getListingStatusBadge } from '../marketplace/listingDisplay';
 
 export interface SubjectSummary {
   title: string;
@@ -28,7 +28,7 @@ const SUBJECT_DEFAULTS: Record<SubjectType, Pick<SubjectSummary, 'title' | 'icon
 function describeListing(listing: Listing): Pick<SubjectSummary, 'detail' | 'badge'> {
   return {
     detail: formatListingTerms(listing),
-    badge: listing.status === 'open' ? undefined : LISTING_STATUS_BADGES[listing.status],
+    badge: listing.status === 'open' ? undefined : getListingStatusBadge(listing),
   };
 }
 

@@ -16,7 +16,7 @@ import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { getHiddenBadge } from './item/getHiddenBadge';
-import { formatListingTerms, LISTING_STATUS_BADGES } from './listingDisplay';
+import { formatListingTerms, getListingStatusBadge } from './listingDisplay';
 
 interface ListingCardProps {
   listing: Listing;
@@ -31,8 +31,7 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
   const byline = joinDetails(towerName, formatAge(listing.createdAt, useTimeContext()));
   const coverStyle = useIsLargeText() ? styles.wideCover : styles.cover;
   const terms = formatListingTerms(listing);
-  const badge =
-    hasStatusBadge && (getHiddenBadge(listing) ?? LISTING_STATUS_BADGES[listing.status]);
+  const badge = hasStatusBadge && (getHiddenBadge(listing) ?? getListingStatusBadge(listing));
   return (
     <Card
       isFlush
@@ -60,9 +59,10 @@ export const ListingCard = memo(function ListingCardView(props: ListingCardProps
 });
 
 function ListingCardSkeleton() {
+  const coverStyle = useIsLargeText() ? styles.wideCover : styles.cover;
   return (
     <Card isFlush style={styles.skeletonCard}>
-      <View style={[styles.cover, { backgroundColor: useColors().divider }]} />
+      <View style={[coverStyle, { backgroundColor: useColors().divider }]} />
       <Column gap="sm" style={styles.content}>
         <SkeletonBlock width="35%" height={16} />
         <SkeletonBlock width="85%" />
@@ -72,13 +72,14 @@ function ListingCardSkeleton() {
   );
 }
 
-export function ListingGridSkeleton() {
+export function ListingGridSkeleton({ columnCount }: { columnCount: number }) {
   return (
     <Skeleton>
       {[0, 1, 2].map(rowIndex => (
         <Row key={rowIndex} gap="md">
-          <ListingCardSkeleton />
-          <ListingCardSkeleton />
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <ListingCardSkeleton key={columnIndex} />
+          ))}
         </Row>
       ))}
     </Skeleton>

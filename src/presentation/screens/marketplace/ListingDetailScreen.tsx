@@ -18,7 +18,7 @@ import { OwnerCard } from './item/OwnerCard';
 import {
   CONDITION_LABELS,
   formatListingTerms,
-  LISTING_STATUS_BADGES,
+  getListingStatusBadge,
   UNAVAILABLE_MESSAGE,
 } from './listingDisplay';
 import { SellerButtons } from './SellerButtons';
@@ -30,7 +30,7 @@ const SAFETY_ADVICE = 'Meet in a common area such as the lobby. No payments go t
 const NEIGHBOR_STATUS_MESSAGES: Record<ListingStatus, string | null> = {
   open: null,
   reserved: 'The seller is holding this item. You can still message them.',
-  sold: 'This item has been sold.',
+  sold: 'This item has found a new home.',
   withdrawn: 'The seller has withdrawn this listing.',
 };
 
@@ -49,7 +49,7 @@ function ListingSummary({ listing }: { listing: Listing }) {
           {formatListingTerms(listing)}
         </Text>
         <Row gap="sm" isWrapping>
-          {!listing.hidden && <Badge {...LISTING_STATUS_BADGES[listing.status]} />}
+          {!listing.hidden && <Badge {...getListingStatusBadge(listing)} />}
           <Badge label={CONDITION_LABELS[listing.condition]} tone="neutral" />
         </Row>
       </Row>

@@ -86,7 +86,7 @@ export function MarketplaceScreen() {
         list={list}
         numColumns={columnCount}
         topPadding={0}
-        skeleton={<ListingGridSkeleton />}
+        skeleton={<ListingGridSkeleton columnCount={columnCount} />}
         empty={isPaused ? noRecentResults : completeEmptyState}
         renderRow={listing => <ListingCard listing={listing} hasStatusBadge={filter === 'mine'} />}
       />

@@ -5,6 +5,7 @@ import { Row } from '../../components/Stack';
 import { useRequest } from '../../hooks/useRequest';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
+import { SOLD_LABELS } from './listingDisplay';
 
 interface StatusButton extends Pick<ButtonProps, 'label' | 'variant'> {
   status: ListingStatus;
@@ -12,17 +13,31 @@ interface StatusButton extends Pick<ButtonProps, 'label' | 'variant'> {
 }
 
 /** Withdrawing is in the header's menu. */
-const STATUS_BUTTONS: StatusButton[] = [
-  { status: 'reserved', label: 'Reserve', variant: 'tonal', successMessage: 'Marked as reserved' },
-  { status: 'open', label: 'Reopen', variant: 'tonal', successMessage: 'Listing reopened' },
-  { status: 'sold', label: 'Mark as sold', variant: 'primary', successMessage: 'Marked as sold' },
-];
+function getStatusButtons({ type }: Listing): StatusButton[] {
+  const soldLabel = SOLD_LABELS[type].toLowerCase();
+  return [
+    {
+      status: 'reserved',
+      label: 'Reserve',
+      variant: 'tonal',
+      successMessage: 'Marked as reserved',
+    },
+    { status: 'open', label: 'Reopen', variant: 'tonal', successMessage: 'Listing reopened' },
+    {
+      status: 'sold',
+      label: `Mark as ${soldLabel}`,
+      variant: 'primary',
+      successMessage: `Marked as ${soldLabel}`,
+    },
+  ];
+}
 
 export function SellerButtons({ listing }: { listing: Listing }) {
   const { marketplace } = useMemberServices();
   const { runRequest, isRunning } = useRequest();
   const showToast = useToast();
   const nextStatuses = NEXT_LISTING_STATUSES[listing.status];
+  const buttons = getStatusButtons(listing).filter(button => nextStatuses.includes(button.status));
 
   async function changeStatus({ status, successMessage }: StatusButton): Promise<void> {
     if (await runRequest(() => marketplace.setListingStatus(listing.id, status))) {
@@ -32,7 +47,7 @@ export function SellerButtons({ listing }: { listing: Listing }) {
 
   return (
     <Row gap="sm" align="stretch">
-      {STATUS_BUTTONS.filter(button => nextStatuses.includes(button.status)).map(button => (
+      {buttons.map(button => (
         <Button
           key={button.status}
           label={button.label}

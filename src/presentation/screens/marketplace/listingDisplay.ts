@@ -19,14 +19,24 @@ export const CONDITION_LABELS: Record<ListingCondition, string> = {
   fair: 'Fair condition',
 };
 
-export const LISTING_STATUS_BADGES: Record<ListingStatus, BadgeProps> = {
+/** What the status `sold` is called for each type. */
+export const SOLD_LABELS: Record<ListingType, string> = {
+  sell: 'Sold',
+  trade: 'Traded',
+  free: 'Given away',
+};
+
+const STATUS_BADGES: Record<Exclude<ListingStatus, 'sold'>, BadgeProps> = {
   open: { label: 'Available', tone: 'success' },
   reserved: { label: 'Reserved', tone: 'warning' },
-  sold: { label: 'Sold', tone: 'info' },
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
 export const UNAVAILABLE_MESSAGE = 'This listing has been taken down.';
+
+export function getListingStatusBadge({ status, type }: Listing): BadgeProps {
+  return status === 'sold' ? { label: SOLD_LABELS[type], tone: 'info' } : STATUS_BADGES[status];
+}
 
 /** Formats as "$85", "Trade" or "Free". */
 export function formatListingTerms({ type, priceMinor, currency }: Listing): string {
