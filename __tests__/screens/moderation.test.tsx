@@ -66,7 +66,7 @@ describe("the menu of a neighbor's post", () => {
   it("blocks the author, which removes the author's post from the feed", async () => {
     const app = await openPostMenu(resident);
 
-    await app.press('Block');
+    await app.press(/^Block.*Sam Ortiz/);
     await app.press('Block neighbor');
 
     await app.findByText('Neighbor blocked');
@@ -102,7 +102,7 @@ it.each([
   await app.press(`Options for ${name}'s post`);
   await app.findByRole('button', { name: 'Report' });
 
-  expect(app.queryByRole('button', { name: 'Block' })).toBeNull();
+  expect(app.queryByRole('button', { name: /^Block/ })).toBeNull();
 });
 
 it('lets a manager restore a removed post', async () => {
@@ -120,7 +120,7 @@ it('lets a manager remove a post that is under review', async () => {
   await seedPost(author, { hidden: true });
   const app = await openPostMenu(await seedManager(complex));
 
-  await app.press('Hide');
+  await app.press('Keep hidden');
   await app.press('Hide from neighbors');
 
   expect(await app.findByText(/^Removed by management/)).toBeOnTheScreen();
@@ -132,7 +132,7 @@ it('does not offer Hide for a removed post', async () => {
 
   await app.findByRole('button', { name: 'Restore' });
 
-  expect(app.queryByRole('button', { name: 'Hide' })).toBeNull();
+  expect(app.queryByRole('button', { name: /^(Hide|Keep hidden)$/ })).toBeNull();
 });
 
 describe('a thread, for a resident who blocks an author', () => {

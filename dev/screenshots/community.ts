@@ -110,7 +110,7 @@ export const communityScenes: Scene[] = [
       await phone.press('Safety', 'radio');
       await phone.press("Options for Li Wei's post");
       await capture('neighbor-menu');
-      await phone.press('Block');
+      await phone.press(/^Block /);
       await phone.press('Block neighbor');
       await phone.waitForText('Nothing in Safety yet');
       await capture('empty');

@@ -27,7 +27,7 @@ export const moderationScenes: Scene[] = [
       await capture('report-form');
       await phone.press('Close sheet');
       await phone.press("Options for Daniel Okafor's post");
-      await phone.press('Block');
+      await phone.press(/^Block /);
       await capture('block-confirmation');
       await phone.press('Cancel');
       await openBlockedNeighbors(phone);
@@ -77,7 +77,7 @@ export const moderationScenes: Scene[] = [
       await phone.press(/^Dismiss reports on Maximiliana/);
       await capture('dismiss-confirmation');
       await phone.press('Dismiss reports');
-      await phone.press("Hide Sam Ortiz's post");
+      await phone.press("Keep hidden Sam Ortiz's post");
       await phone.press('Hide from neighbors');
       await phone.waitForText('Nothing to review');
       await capture('queue-empty');

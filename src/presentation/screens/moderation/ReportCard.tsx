@@ -82,7 +82,7 @@ function ReportCardView({ group }: { group: ReportGroup }) {
           <ReportLine key={report.id} report={report} />
         ))}
       </Column>
-      <ReportDecisionButtons subject={group} />
+      <ReportDecisionButtons subject={group} isHidden={isHidden} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useResident } from '../../hooks/useResident';
 import { useToast } from '../../hooks/useToast';
 import { useMemberServices } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
-import { getHideConfirmation } from './getHideConfirmation';
+import { getHideConfirmation, getHideLabel } from './hideWording';
 
 const HANDLED_CONFIRMATION = {
   title: 'Mark as handled?',
@@ -16,7 +16,12 @@ const HANDLED_CONFIRMATION = {
   confirmLabel: 'Mark as handled',
 };
 
-export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
+interface ReportDecisionButtonsProps {
+  subject: ReportSubject;
+  isHidden: boolean;
+}
+
+export function ReportDecisionButtons({ subject, isHidden }: ReportDecisionButtonsProps) {
   const { targetType } = subject;
   const { moderation } = useMemberServices();
   const { confirmAction } = useSheet();
@@ -24,6 +29,7 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
   const { displayName } = useResident(subject.authorId);
   const buttonStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
   const isConversation = targetType === 'conversation';
+  const hideLabel = getHideLabel(isHidden);
   const description = `${displayName}'s ${REPORT_TARGET_NOUNS[targetType]}`;
 
   function confirmDismissal(): void {
@@ -42,7 +48,7 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
 
   function confirmEnforcement(): void {
     confirmAction({
-      ...(isConversation ? HANDLED_CONFIRMATION : getHideConfirmation(targetType)),
+      ...(isConversation ? HANDLED_CONFIRMATION : getHideConfirmation(targetType, isHidden)),
       onConfirm: async () => {
         await moderation.resolveReport(subject, 'actioned');
         showToast(isConversation ? 'Marked as handled' : 'Hidden from neighbors');
@@ -61,9 +67,9 @@ export function ReportDecisionButtons({ subject }: { subject: ReportSubject }) {
         style={buttonStyle}
       />
       <Button
-        label={isConversation ? 'Handled' : 'Hide'}
+        label={isConversation ? 'Handled' : hideLabel}
         accessibilityLabel={
-          isConversation ? `Mark ${description} as handled` : `Hide ${description}`
+          isConversation ? `Mark ${description} as handled` : `${hideLabel} ${description}`
         }
         icon={isConversation ? 'check' : 'visibility-off'}
         isCompact

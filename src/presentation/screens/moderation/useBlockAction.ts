@@ -44,5 +44,11 @@ export function useBlockAction(): (userId: string) => SheetAction {
   return userId =>
     blockedIds.has(userId)
       ? { label: 'Unblock', icon: 'undo', onPress: () => confirmUnblock(userId) }
-      : { label: 'Block', icon: 'block', isDestructive: true, onPress: () => confirmBlock(userId) };
+      : {
+          label: 'Block',
+          description: `Stop hearing from ${getName(userId)}`,
+          icon: 'block',
+          isDestructive: true,
+          onPress: () => confirmBlock(userId),
+        };
 }

@@ -3,7 +3,7 @@ import type { SheetAction } from '../../components/sheets/ActionList';
 import { useToast } from '../../hooks/useToast';
 import { useMemberSession } from '../../providers/contexts';
 import { useSheet } from '../../providers/SheetProvider';
-import { getHideConfirmation } from './getHideConfirmation';
+import { getHideConfirmation, getHideLabel } from './hideWording';
 import { useBlockAction } from './useBlockAction';
 import { useOpenReportForm } from './useOpenReportForm';
 
@@ -25,9 +25,9 @@ export function useModerationActions(): ModerationActions {
   const getBlockAction = useBlockAction();
   const openReportForm = useOpenReportForm();
 
-  function confirmHide(target: ContentReference): void {
+  function confirmHide(target: ModerationTarget): void {
     confirmAction({
-      ...getHideConfirmation(target.targetType),
+      ...getHideConfirmation(target.targetType, target.isHidden),
       onConfirm: async () => {
         await services.moderation.setContentHidden(target, true);
         showToast('Hidden from neighbors');
@@ -69,7 +69,8 @@ export function useModerationActions(): ModerationActions {
     }
     if (isManager && !isRemoved) {
       const onPress = () => confirmHide(target);
-      actions.push({ label: 'Hide', icon: 'visibility-off', isDestructive: true, onPress });
+      const label = getHideLabel(isHidden);
+      actions.push({ label, icon: 'visibility-off', isDestructive: true, onPress });
     }
     if (canBlock(authorId)) {
       actions.push(getBlockAction(authorId));
