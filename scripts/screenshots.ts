@@ -17,8 +17,9 @@ const IMAGE_TIMEOUT_MS = 10_000;
 // The last variant is the state in which the scene continues.
 const VARIANTS = [
   { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
-  { name: 'large', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
   { name: 'small', colorScheme: 'light', viewport: { width: 360, height: 640 }, fontScale: 1 },
+  // Follows `small`, because enlarging the text moves a list away from its end.
+  { name: 'large', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
   { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
 ] as const;
 

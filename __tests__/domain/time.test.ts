@@ -3,7 +3,7 @@ import { formatAge, formatCalendarDate, formatDateTime } from '../../src/domain/
 const SEOUL_NOON = { now: Date.parse('2027-03-10T03:00Z'), timezone: 'Asia/Seoul' };
 
 it("formats a time on the complex's day, not the UTC day", () => {
-  expect(formatDateTime(Date.parse('2027-03-09T21:30Z'), SEOUL_NOON)).toBe('Today, 6:30 AM');
+  expect(formatDateTime(Date.parse('2027-03-09T21:30Z'), SEOUL_NOON)).toBe('Today, 6:30\u00A0AM');
 });
 
 it.each([

@@ -41,8 +41,9 @@ export function formatDay(time: number, context: TimeContext): string {
   return formatCalendarDate(getCalendarDate(time, context.timezone), context);
 }
 
+/** A no-break space keeps AM or PM on the time's line. */
 export function formatClockTime(time: number, { timezone }: TimeContext): string {
-  return toZonedTime(time, timezone).format('h:mm A');
+  return toZonedTime(time, timezone).format('h:mm\u00A0A');
 }
 
 export function formatDateTime(time: number, context: TimeContext): string {

@@ -6,7 +6,7 @@ import { useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const AVATAR_TONES: Tone[] = ['info', 'success', 'warning', 'error'];
+const AVATAR_TONES: Tone[] = ['info', 'success', 'warning'];
 
 interface AvatarProps {
   /** Null shows a neutral silhouette. */

@@ -30,10 +30,9 @@ interface SwitchRowProps extends RowContentProps {
   onChange(value: boolean): void;
 }
 
-function RowContent(props: RowContentProps & { hasTrailing: boolean }) {
-  const { title, subtitle, icon, tone, hasTrailing } = props;
-  // Between an icon and a control, large text would break inside its words.
-  const isIconHidden = useIsLargeText() && hasTrailing;
+function RowContent({ title, subtitle, icon, tone }: RowContentProps) {
+  // Beside an icon, large text would break inside its words.
+  const isIconHidden = useIsLargeText();
   return (
     <>
       {icon && !isIconHidden && <IconTile icon={icon} tone={tone} />}
@@ -54,7 +53,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
   if (!onPress) {
     return (
       <View style={styles.row}>
-        <RowContent {...content} hasTrailing={!!trailing} />
+        <RowContent {...content} />
         {trailing}
       </View>
     );
@@ -65,7 +64,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
       onPress={() => onPress()}
       style={styles.row}
     >
-      <RowContent {...content} hasTrailing={trailing !== null} />
+      <RowContent {...content} />
       {trailing === undefined ? (
         <Icon name="chevron-right" color={colors.secondaryText} />
       ) : (
@@ -86,7 +85,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <RowContent {...content} hasTrailing />
+      <RowContent {...content} />
       <Toggle isOn={value} />
     </Touchable>
   );

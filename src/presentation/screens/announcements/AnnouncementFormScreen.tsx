@@ -38,7 +38,7 @@ const URGENCY_OPTIONS: Option<Urgency>[] = [
 
 const URGENCY_HINTS: Record<Urgency, string> = {
   normal: 'Notifies residents who have announcements turned on.',
-  urgent: "Notifies everyone, with a red banner until it's read.",
+  urgent: "Notifies everyone you send it to, with a red banner until it's read.",
 };
 
 export function AnnouncementFormScreen() {

@@ -10,6 +10,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useResident } from '../../hooks/useResident';
 import { useColors } from '../../hooks/useTheme';
 import { HiddenNotice } from '../moderation/HiddenNotice';
@@ -31,6 +32,8 @@ export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
   const colors = useColors();
   const { displayName } = useResident(post.authorId);
   const replyLabel = getReplyLabel(post);
+  // At the default text size, the footer's touch target supplies most of the padding.
+  const paddingBottom = useIsLargeText() ? SPACING.md : SPACING.xs;
   const openPost = () => navigate('PostDetail', { postId: post.id });
 
   return (
@@ -41,7 +44,7 @@ export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
       onPress={openPost}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, { paddingBottom }]}>
         <Byline content={post} />
         <HiddenNotice content={post} />
         <ContentText content={post} numberOfLines={MAX_LINE_COUNT} />
@@ -66,7 +69,7 @@ export const PostCard = memo(function PostCardView({ post }: { post: Post }) {
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  card: { gap: SPACING.sm, paddingTop: SPACING.md },
   footer: { marginTop: -SPACING.xs },
   replies: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

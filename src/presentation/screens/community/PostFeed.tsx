@@ -8,6 +8,7 @@ import { Column } from '../../components/Stack';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { LiveList } from '../../components/states/LiveList';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import type { LiveListResult } from '../../hooks/useLiveList';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { PostCard } from './PostCard';
@@ -48,6 +49,7 @@ export function PostFeed({ list, empty }: { list: LiveListResult<Post>; empty: E
           label={formatCount(deferredCount, 'new post')}
           icon="arrow-upward"
           isCompact
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={revealPosts}
           style={styles.pill}
         />

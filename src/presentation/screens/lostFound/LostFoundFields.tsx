@@ -46,7 +46,7 @@ export function LostFoundFields({ form }: { form: Form<LostFoundInput> }) {
       <TextField
         {...form.getFieldProps('title')}
         label="Item"
-        placeholder="Keys, a glove, a phone…"
+        placeholder="Keys, glove, phone…"
         lengthLimit={LOST_FOUND_LIMITS.maxTitleLength}
         returnKeyType="next"
         submitBehavior="submit"

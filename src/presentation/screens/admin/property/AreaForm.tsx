@@ -30,7 +30,7 @@ export function AreaForm({ area, areas }: { area?: Area; areas: Area[] }) {
       <TextField
         {...form.getFieldProps('name')}
         label="Area name"
-        placeholder="Pool, Gym, Lobby A"
+        placeholder="For example, Pool"
         lengthLimit={PROPERTY_LIMITS.maxNameLength}
         autoCapitalize="words"
         returnKeyType="done"
