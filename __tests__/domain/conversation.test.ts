@@ -45,6 +45,12 @@ describe('hasUnreadMessage', () => {
     expect(hasUnreadMessage({ ...CONVERSATION, lastSenderId: null }, 'buyer', [])).toBe(false);
   });
 
+  it('is true for a conversation that predates a complete list of reads', () => {
+    const reads = [{ conversationId: 'other', readUntil: 3000 }];
+
+    expect(hasUnreadMessage(CONVERSATION, 'seller', reads)).toBe(true);
+  });
+
   it('is false for a conversation that predates a truncated list of reads', () => {
     const read = { conversationId: 'other', readUntil: 3000 };
     const reads = Array(RECENT_CONVERSATION_COUNT).fill(read);

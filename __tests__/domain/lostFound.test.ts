@@ -16,3 +16,12 @@ it('refuses tomorrow', () => {
 it.each(['title', 'locationText'])('refuses a %s of only whitespace', fieldName => {
   expect(schema.isValidSync({ ...INPUT, [fieldName]: ' \n ' })).toBe(false);
 });
+
+it.each([
+  [3, true],
+  [4, false],
+])('an item with photoCount=%d has isValid=%s', (photoCount, expected) => {
+  const photoUris = Array(photoCount).fill('file://photo');
+
+  expect(schema.isValidSync({ ...INPUT, photoUris })).toBe(expected);
+});

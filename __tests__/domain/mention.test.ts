@@ -6,7 +6,7 @@ import {
   splitIntoSegments,
 } from '../../src/domain/mention';
 import { applyTextChange, findMentionQuery, insertMention } from '../../src/domain/mentionInput';
-import { isEditable, POST_LIMITS, replyInputSchema } from '../../src/domain/post';
+import { getResolvedText, isEditable, POST_LIMITS, replyInputSchema } from '../../src/domain/post';
 
 const SEED = { seed: 3 };
 const GREETING = { text: 'Hi @Sam Ortiz!', mentions: [{ userId: 'sam', start: 3, end: 13 }] };
@@ -128,6 +128,18 @@ it('ignores a mention that overlaps the previous one', () => {
   const mentions = [...GREETING.mentions, { userId: 'other', start: 3, end: 7 }];
 
   expect(splitIntoSegments({ ...GREETING, mentions })).toEqual(splitIntoSegments(GREETING));
+});
+
+it('ignores a mention whose range does not start with "@"', () => {
+  const content = { text: 'Hi all', mentions: [{ userId: 'sam', start: 3, end: 6 }] };
+
+  expect(splitIntoSegments(content)).toEqual([{ text: 'Hi all', userId: null }]);
+});
+
+it('drops a mention that the server did not resolve', () => {
+  const { mentions } = getResolvedText({ ...NAMESAKES, mentionUserIds: ['second'] });
+
+  expect(mentions).toMatchObject([{ userId: 'second' }]);
 });
 
 it("anonymizes one user's mention and moves the next", () => {

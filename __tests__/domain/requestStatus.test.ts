@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { canChangeStatus, isReopening, REQUEST_STATUSES } from '../../src/domain/requestStatus';
+import {
+  canChangeStatus,
+  isOpenStatus,
+  isReopening,
+  REQUEST_STATUSES,
+} from '../../src/domain/requestStatus';
 
 const SEED = 5;
 
@@ -50,4 +55,12 @@ it.each([
   ['resolved', 'closed', false],
 ])('isReopening from %s to %s is %s', (fromStatus, toStatus, expected) => {
   expect(isReopening({ fromStatus, toStatus })).toBe(expected);
+});
+
+it('counts a request as open until it is resolved or cancelled', () => {
+  expect(REQUEST_STATUSES.filter(isOpenStatus)).toEqual([
+    'submitted',
+    'acknowledged',
+    'in_progress',
+  ]);
 });

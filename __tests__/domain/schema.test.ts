@@ -1,5 +1,11 @@
 import { readdirSync } from 'node:fs';
-import { castRow, defineDocument, defineRequiredText, field } from '../../src/domain/schema';
+import {
+  castRow,
+  defineDocument,
+  defineRequiredText,
+  field,
+  idSchema,
+} from '../../src/domain/schema';
 
 const KEYS = { id: 'row', complexId: 'complex' };
 
@@ -56,4 +62,8 @@ describe('defineRequiredText', () => {
   it('refuses text that is under the minimum length once trimmed', () => {
     expect(() => schema.validateSync(' TV ')).toThrow('Use at least 3 characters.');
   });
+});
+
+it('refuses an id that contains a path separator', () => {
+  expect(idSchema.isValidSync('post/replies/reply')).toBe(false);
 });

@@ -123,6 +123,14 @@ describe('a new post', () => {
     expect(getPushTitles(sam)).toEqual([]);
   });
 
+  it('sends nothing if it was hidden before its event arrived', async () => {
+    const post = await seedPost(author, { hidden: true });
+
+    await deliverTwice('posts', null, { ...post, hidden: false });
+
+    expect(context.pushSender.deliveries).toEqual([]);
+  });
+
   it('sends nothing if it was deleted before its event arrived', async () => {
     const post = await seedPost(author);
     await deleteContent('posts', post);

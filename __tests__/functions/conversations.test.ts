@@ -82,6 +82,13 @@ describe('processMessage', () => {
     ]);
   });
 
+  it('notifies the recipient of each message', async () => {
+    await deliverMessage();
+    await deliverMessage();
+
+    expect(await findDocuments('notifications', { userId: seller.userId })).toHaveLength(2);
+  });
+
   it('notifies nobody when the recipient has deleted their account', async () => {
     await firestore.doc(`memberships/${seller.userId}`).delete();
 

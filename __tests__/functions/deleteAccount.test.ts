@@ -1,11 +1,19 @@
 import { handleDeleteAccount } from '../../functions/src/accountDeletion/deleteAccount';
 import { MAX_SIGN_IN_AGE_MS } from '../../src/domain/accountDeletion';
 import { findPersonalData, seedActiveMember, seedRosterRow } from '../support/accountDeletion';
-import { seedAccount, seedComplex, seedManager, seedResident } from '../support/builders';
+import {
+  seedAccount,
+  seedBlock,
+  seedComplex,
+  seedManager,
+  seedNotification,
+  seedResident,
+} from '../support/builders';
 import { OUTSIDER_KINDS, seedCaller } from '../support/callers';
 import { buildResolvedText, seedPost } from '../support/community';
-import { findDocuments, readDocument } from '../support/documents';
-import { createHandlerContext, firestore } from '../support/server';
+import { findDocuments, readDocument, writeDocument } from '../support/documents';
+import { seedReport } from '../support/moderation';
+import { createHandlerContext, firestore, server } from '../support/server';
 
 let complex;
 
@@ -82,6 +90,55 @@ it('replaces a mention of the member, and keeps the mention after it', async () 
   expect(await readDocument(`posts/${post.id}`)).toEqual({ ...post, ...expectedFields });
 });
 
+it("deletes a neighbor's block of the member", async () => {
+  const member = await seedResident(complex);
+  const { id } = await seedBlock(await seedResident(complex), member);
+
+  await deleteAccount(member);
+
+  expect(await readDocument(`blocks/${id}`)).toBeNull();
+});
+
+it('masks the name in a report that the member submitted', async () => {
+  const member = await seedResident(complex, { displayName: 'Ana Ruiz' });
+  const post = await seedPost(await seedResident(complex));
+  const { id } = await seedReport(member, post, { note: 'Ask Ana Ruiz' });
+
+  await deleteAccount(member);
+
+  expect((await readDocument(`reports/${id}`)).note).toBe('Ask ••••••••');
+});
+
+describe("a manager's urgent alert", () => {
+  let author;
+  let recipient;
+
+  beforeEach(async () => {
+    [author, recipient] = await Promise.all([seedManager(complex), seedManager(complex)]);
+  });
+
+  it('keeps its notifications', async () => {
+    const { id } = await seedNotification(recipient, { type: 'urgent', actorId: author.userId });
+
+    await deleteAccount(author);
+
+    expect(await readDocument(`notifications/${id}`)).not.toBeNull();
+  });
+
+  it('keeps its queued pushes', async () => {
+    const { id } = await writeDocument(`pushes/${recipient.userId}_alert`, {
+      complexId: complex.complexId,
+      userId: recipient.userId,
+      actorId: author.userId,
+      push: { isUrgent: true },
+    });
+
+    await deleteAccount(author);
+
+    expect(await readDocument(`pushes/${id}`)).not.toBeNull();
+  });
+});
+
 it('finishes when retried after a failure that followed the deletion of the membership', async () => {
   const { member } = await seedActiveMember(complex);
   jest.spyOn(firestore, 'doc').mockImplementation(path => {
@@ -131,6 +188,26 @@ it('refuses the last manager, and deletes nothing', async () => {
   await expect(deleteAccount(manager)).rejects.toMatchObject({ code: 'failed-precondition' });
 
   expect(await readDocument(`memberships/${manager.userId}`)).not.toBeNull();
+});
+
+it('deletes the roster row of a removed member whose e-mail is not verified', async () => {
+  const member = await seedResident(complex, { status: 'removed' });
+  await server.auth.updateUser(member.userId, { emailVerified: false });
+  const { id } = await seedRosterRow(member);
+
+  await deleteAccount(member);
+
+  expect(await readDocument(`roster/${id}`)).toBeNull();
+});
+
+it("keeps another complex's roster row with the same e-mail", async () => {
+  const member = await seedResident(complex);
+  const { complexId } = await seedComplex();
+  const { id } = await seedRosterRow({ complexId, email: member.email });
+
+  await deleteAccount(member);
+
+  expect(await readDocument(`roster/${id}`)).not.toBeNull();
 });
 
 describe('the roster row of a user without a membership', () => {

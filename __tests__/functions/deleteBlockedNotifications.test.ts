@@ -38,6 +38,15 @@ it("keeps another neighbor's mention", async () => {
   expect(await findNotifications()).toHaveLength(1);
 });
 
+it("keeps the blocked neighbor's mention of someone else", async () => {
+  const recipient = await seedResident(complex);
+  await seedNotification(recipient, { type: 'mention', actorId: blocked.userId });
+
+  await deliverTwice();
+
+  expect(await findDocuments('notifications', { userId: recipient.userId })).toHaveLength(1);
+});
+
 it("keeps the blocked member's announcement", async () => {
   await seedNotification(blocker, { type: 'announcement', actorId: blocked.userId });
 

@@ -149,6 +149,14 @@ describe('a deletion', () => {
     expect(await findNotifications()).toEqual([]);
   });
 
+  it("keeps another announcement's notifications", async () => {
+    await seedNotification(reader, { targetId: 'other' });
+
+    await changeAlert(null);
+
+    expect(await findNotifications()).toMatchObject([{ targetId: 'other' }]);
+  });
+
   it('deletes the reads', async () => {
     await changeAlert(null);
 
@@ -170,6 +178,15 @@ describe('syncMemberReads', () => {
     await changeReader({ status: 'removed' });
 
     expect(await findReads()).toEqual([]);
+  });
+
+  it('keeps the reads when a removal event arrives after the member was approved again', async () => {
+    const before = await readDocument(`memberships/${reader.userId}`);
+    const after = { ...before, status: 'removed' };
+
+    await syncMemberReads(context, { id: reader.userId, before, after });
+
+    expect(await findReads()).toHaveLength(1);
   });
 
   it('keeps the reads of a member who changes unit', async () => {

@@ -78,6 +78,14 @@ describe('uploadMedia', () => {
     expect((await uploadImage({ parentId: image.parentId })).url).toBe(image.url);
   });
 
+  it('does not make an attached image expire when it is uploaded again', async () => {
+    const image = await seedAttachedImage();
+
+    await uploadImage({ parentId: image.parentId });
+
+    expect((await readDocument(`media/${image.id}`)).expiresAt).toBeNull();
+  });
+
   it.each([
     ['text', async () => Buffer.from('not an image')],
     ['a GIF', () => createImage().gif().toBuffer()],
@@ -128,11 +136,18 @@ describe('getMedia', () => {
 
   it.each([
     ['is not attached', () => uploadImage()],
+    ['is not referenced by its parent', () => seedAttachedImage({}, { imageUrls: [] })],
     ['belongs to hidden content', () => seedAttachedImage({}, { hidden: true })],
     ['belongs to a request', () => seedAttachedImage({ kind: 'maintenanceRequests' })],
     ['is for another tower', () => seedAttachedImage({}, { towerIds: [complex.towerB] })],
   ])('refuses a neighbor when the image %s', async (_description, seedImage) => {
     const request = loadAs(await seedResident(complex), await seedImage());
+
+    await expect(request).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  it('refuses a manager when the image is not attached', async () => {
+    const request = loadAs(await seedManager(complex), await uploadImage());
 
     await expect(request).rejects.toMatchObject({ code: 'not-found' });
   });

@@ -1,5 +1,6 @@
 import { notifyAudience } from '../../functions/src/notifications/notifyAudience';
 import { createId } from '../../src/domain/ids';
+import { MAX_IN_FILTER_SIZE } from '../../src/domain/queryLimits';
 import {
   seedBlock,
   seedComplex,
@@ -76,6 +77,16 @@ it('does not notify the actor', async () => {
 
 it.each(OUTSIDER_KINDS)('does not notify a %s user', async kind => {
   expect(await notifyAndCount(await seedCaller(complex, kind))).toMatchObject({ listedCount: 0 });
+});
+
+it('notifies only the members in userIds when they exceed one "in" filter', async () => {
+  await seedResident(complex);
+  const unknownIds = Array.from({ length: MAX_IN_FILTER_SIZE }, () => createId());
+
+  await notifyAudience(context, { userIds: [recipient.userId, ...unknownIds] }, buildEvent());
+
+  const notifications = await findDocuments('notifications', { complexId: complex.complexId });
+  expect(notifications).toMatchObject([{ userId: recipient.userId }]);
 });
 
 it("suppresses a blocked neighbor's action", async () => {

@@ -4,7 +4,7 @@ import {
   handleUnshareRequest,
   recountFollowers,
 } from '../../functions/src/maintenance/knownIssues';
-import { seedComplex, seedManager, seedResident } from '../support/builders';
+import { seedComplex, seedManager, seedNotification, seedResident } from '../support/builders';
 import { NON_MANAGER_KINDS, seedCaller } from '../support/callers';
 import { findDocuments, readDocument } from '../support/documents';
 import { seedIssueFollow, seedKnownIssue, seedNeighborRequest } from '../support/maintenance';
@@ -112,6 +112,15 @@ describe('sharing', () => {
     request = await seedNeighborRequest(complex, { status: 'closed' });
 
     await expect(shareRequest('Title')).rejects.toMatchObject({ code: 'failed-precondition' });
+  });
+
+  it("ends with the deletion of the followers' notifications", async () => {
+    const { id } = await seedKnownIssue(request);
+    await seedNotification(await seedResident(complex), { targetType: 'knownIssue', targetId: id });
+
+    await callHandler(manager, handleUnshareRequest);
+
+    expect(await findDocuments('notifications', { targetId: id })).toEqual([]);
   });
 
   it('ends with the deletion of the issue and its follows', async () => {

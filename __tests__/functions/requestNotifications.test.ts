@@ -73,6 +73,18 @@ it('notifies an assignee once', async () => {
   await expectRecipients([colleague]);
 });
 
+it('notifies an assignee again when the request is reassigned to them', async () => {
+  const before = await seedRequest(resident);
+  const assignment = { ...before, assigneeId: colleague.userId, assignerId: manager.userId };
+
+  for (const updatedAt of [1000, 2000]) {
+    const after = { ...assignment, updatedAt };
+    await deliverEventTwice(handleRequestWrite, { id: before.id, before, after });
+  }
+
+  expect(await findNotifications(colleague)).toHaveLength(2);
+});
+
 describe('a status change', () => {
   const deliverAcknowledgement = request =>
     deliverEvent(request, { ...ACKNOWLEDGEMENT, actorId: manager.userId, text: 'Private reply' });
@@ -137,6 +149,14 @@ describe('a comment', () => {
     await deliverEvent(await seedRequest(resident, { assigneeId: colleague.userId }));
 
     await expectRecipients([colleague]);
+  });
+
+  it('by the resident notifies the managers instead of a demoted assignee', async () => {
+    const demotedAssignee = await seedResident(complex);
+
+    await deliverEvent(await seedRequest(resident, { assigneeId: demotedAssignee.userId }));
+
+    await expectRecipients([manager, colleague]);
   });
 
   it.each([null, 'formerManager'])(

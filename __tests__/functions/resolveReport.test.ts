@@ -63,6 +63,14 @@ describe('resolveReport', () => {
     expect(await readStatus(otherReport)).toBe('dismissed');
   });
 
+  it('keeps the decision on a report that is already closed', async () => {
+    const closedReport = await seedReport(manager, post, { status: 'dismissed' });
+
+    await resolveReport(manager, report, 'actioned');
+
+    expect(await readStatus(closedReport)).toBe('dismissed');
+  });
+
   it.each([
     ['actioned', 'contentHidden'],
     ['dismissed', 'reportsDismissed'],

@@ -145,6 +145,16 @@ describe('syncApplicantNotifications', () => {
     ]);
   });
 
+  it('notifies the managers again of a resubmission', async () => {
+    await syncApplicantNotifications(context, application);
+    const before = { ...application.after, status: 'rejected' };
+    const after = { ...application.after, submittedAt: before.submittedAt + 1 };
+
+    await syncApplicantNotifications(context, { id: application.id, before, after });
+
+    expect(await findNotifications()).toHaveLength(2);
+  });
+
   it('ignores an edit of a pending application', async () => {
     await syncApplicantNotifications(context, { ...application, before: application.after });
 

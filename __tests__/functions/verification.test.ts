@@ -123,6 +123,7 @@ describe('approveApplicants', () => {
 
   it.each([
     ['was edited', async () => ({ ...(await seedApplicant(complex)), unit: 'Previous' })],
+    ['changed tower', async () => ({ ...(await seedApplicant(complex)), towerId: complex.towerB })],
     ['was rejected', () => seedResident(complex, { status: 'rejected' })],
     ['was deleted', async () => ({ ...manager, userId: 'deleted-account' })],
     ['is for another complex', async () => seedApplicant(await seedComplex())],

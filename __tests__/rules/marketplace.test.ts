@@ -12,7 +12,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { createId } from '../../src/domain/ids';
-import { LISTING_STATUSES, NEXT_LISTING_STATUSES } from '../../src/domain/listing';
+import { LISTING_LIMITS, LISTING_STATUSES, NEXT_LISTING_STATUSES } from '../../src/domain/listing';
 import { seedComplex, seedResident } from '../support/builders';
 import { INVALID_LISTING_CASES, seedListing, VALID_LISTING_CASES } from '../support/marketplace';
 import { connectAs, describeAccess, MEMBER_KINDS } from '../support/rules';
@@ -81,6 +81,13 @@ describe('the seller', () => {
 
   it.each(INVALID_LISTING_CASES)('cannot edit to %s', async (_name, changes) => {
     await assertFails(updateDoc(await seedOwnListing(), changes));
+  });
+
+  it("cannot add another uploader's photo at the last index", async () => {
+    const ownUrls = Array(LISTING_LIMITS.maxPhotoCount - 1).fill('fake://photo');
+    const photoUrls = [...ownUrls, 'media://other-listings-other.0'];
+
+    await assertFails(updateDoc(await seedOwnListing(), { photoUrls }));
   });
 
   it.each([

@@ -97,6 +97,7 @@ describe('between two participants', () => {
 
   it.each([
     ['was removed', membership => membership.update({ status: 'removed' })],
+    ['joined another complex', membership => membership.update({ complexId: 'other' })],
     ['deleted their account', membership => membership.delete()],
   ])('denies a message to a participant who %s', async (_description, endMembership) => {
     await endMembership(firestore.doc(`memberships/${recipient.userId}`));
@@ -121,6 +122,14 @@ describe('between two participants', () => {
 
   it("denies writing the other participant's read", async () => {
     await assertFails(writeRead(sender, conversation, recipient.userId));
+  });
+
+  it("denies the sender's own read under the other participant's document id", async () => {
+    const { id, complexId } = conversation;
+    const reference = doc(connectAs(sender), 'conversationReads', `${id}_${recipient.userId}`);
+    const read = { complexId, conversationId: id, userId: sender.userId, readUntil: new Date() };
+
+    await assertFails(setDoc(reference, read));
   });
 
   it("denies listing the other participant's reads", async () => {

@@ -81,6 +81,7 @@ describe('notificationPrefs', () => {
 
   it.each([
     ['a switch for urgent alerts', { types: { urgent: false } }],
+    ["a neighbor's userId", { userId: 'neighbor' }],
     ['an unknown category', { categories: { gossip: false } }],
     ['a value that is not a boolean', { types: { reply: 'off' } }],
   ])('denies %s', async (_description, fields) => {

@@ -115,6 +115,13 @@ describe('areas', () => {
     deleteDoc(doc(firestore, 'areas', (await seedArea(complex)).id)),
   );
 
+  it("denies moving another complex's area into the manager's own", async () => {
+    const { complex, firestore } = await connectAsManager();
+    const { id } = await seedArea(await seedComplex());
+
+    await assertFails(updateDoc(doc(firestore, 'areas', id), { complexId: complex.complexId }));
+  });
+
   describe.each([
     ['creating', createArea],
     ['updating', updateArea],
