@@ -158,6 +158,16 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
     proxy.restoreConnection();
   }
 
+  /** Synchronous, because a listener that sees the commit can close the form at any time. */
+  function resubmitIfFailed() {
+    const button = app.queryByRole('button', { name: submitLabel, disabled: false });
+    if (!button || !app.queryByRole('alert')) {
+      return false;
+    }
+    fireEvent.press(button);
+    return true;
+  }
+
   async function countNotifications() {
     const { userId } = complex[recipient ?? 'neighbor'];
     return (await findDocuments('notifications', { userId })).length;
@@ -194,10 +204,7 @@ describe.each(WRITE_FLOWS)('sending $name', flow => {
     await commitWithoutAcknowledgement();
 
     // The outbox sends again by itself; a form shows the failure and waits for the user.
-    await waitUntil(() => !isFormFilled() || app.queryByRole('alert'));
-    if (isFormFilled()) {
-      await app.press(submitLabel);
-    }
+    await waitUntil(() => !isFormFilled() || resubmitIfFailed());
 
     await expectOneEffect();
   });
